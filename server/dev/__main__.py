@@ -1,0 +1,39 @@
+"""Dev entry: prepares the database and serves the API with stand-ins for mail and AI."""
+
+import sys
+
+import uvicorn
+from sqlalchemy.exc import DBAPIError
+
+from app.accounts.mailer import create_mailer
+from app.cli import load_library
+from app.generation.generator import create_card_generator
+from app.main import create_app
+from dev.config import DevConfig
+from dev.console_mailer import ConsoleMailer
+from dev.cors import allow_preview_origin
+from dev.databases import prepare_database
+from dev.fake_generator import FakeCardGenerator
+
+
+def main() -> None:
+    config = DevConfig()
+    try:
+        prepare_database(config)
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
+        sys.exit(f"Cannot use PostgreSQL; set DATABASE_URL to a role with CREATEDB ({reason})")
+    print(load_library(config))
+
+    app = create_app(
+        config,
+        mailer=create_mailer(config) or ConsoleMailer(),
+        card_generator=create_card_generator(config) or FakeCardGenerator(delay_seconds=1.5),
+    )
+    allow_preview_origin(app)
+    # All interfaces, so that a phone on the same network can connect.
+    uvicorn.run(app, host="0.0.0.0", port=config.api_port, timeout_graceful_shutdown=2)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,3 @@
+class ConsoleMailer:
+    async def send_mail(self, recipient: str, subject: str, body: str) -> None:
+        print(f"To: {recipient}\nSubject: {subject}\n\n{body}", flush=True)
