@@ -1,9 +1,18 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from sqlmodel import Session, create_engine
 
 from app.config import DatabaseConfig
+
+# The keepalives detect a peer that disappeared without closing the connection within a minute.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+}
 
 
 class Database:
@@ -20,10 +29,13 @@ class Database:
             max_overflow=0,
             pool_pre_ping=True,
             hide_parameters=True,
-            connect_args={"connect_timeout": 5},
+            connect_args=CONNECTION_OPTIONS,
         )
 
     @contextmanager
     def begin_transaction(self) -> Iterator[Session]:
         with Session(self.engine, expire_on_commit=False) as session, session.begin():
             yield session
+
+    def close(self) -> None:
+        self.engine.dispose()

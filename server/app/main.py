@@ -1,4 +1,3 @@
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,6 +19,7 @@ from app.images.router import router as images_router
 from app.images.storage import ImageStorage
 from app.library.router import router as library_router
 from app.maintenance.scheduler import schedule_purge
+from app.privacy import NoStoreMiddleware, restrict_library_logging
 from app.sync.listener import ChangeListener
 from app.sync.live_router import router as live_router
 from app.sync.router import router as sync_router
@@ -47,7 +47,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     with schedule_purge(services):
         async with services.change_listener.listen_in_background():
             yield
-    services.database.engine.dispose()
+    services.database.close()
 
 
 def create_app(
@@ -59,9 +59,7 @@ def create_app(
 ) -> FastAPI:
     config = config or Config()
     database = Database(config)
-
-    # The access log would record IP addresses, study times and library search terms.
-    logging.getLogger("uvicorn.access").disabled = True
+    restrict_library_logging()
 
     app = FastAPI(
         title="Hushcards API",
@@ -85,6 +83,7 @@ def create_app(
         mailer=mailer or create_mailer(config),
         card_generator=card_generator or create_card_generator(config),
     )
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

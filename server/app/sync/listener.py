@@ -11,6 +11,7 @@ import psycopg
 from sqlmodel import Session, func, select
 
 from app.config import DatabaseConfig
+from app.database import CONNECTION_OPTIONS
 
 logger = logging.getLogger(__name__)
 
@@ -58,7 +59,9 @@ class ChangeListener:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _relay_notifications(self) -> None:
-        connection = await psycopg.AsyncConnection.connect(self._database_url, autocommit=True)
+        connection = await psycopg.AsyncConnection.connect(
+            self._database_url, autocommit=True, **CONNECTION_OPTIONS
+        )
         async with connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             # Notifications sent while there was no connection are lost.
