@@ -1,3 +1,4 @@
+import logging
 from uuid import uuid4
 
 from fastapi import APIRouter
@@ -21,7 +22,11 @@ from app.throttling.limits import (
     build_signup_limit,
 )
 
+logger = logging.getLogger(__name__)
+
 router = APIRouter(tags=["accounts"])
+
+WRONG_CREDENTIALS_MESSAGE = "Wrong email or password"
 
 
 @router.post("/auth/signup", status_code=201, responses=describe_body_errors(409, 429))
@@ -44,11 +49,16 @@ def sign_in(body: Credentials, services: ServicesDep, client_ip: ClientIpDep) ->
     # Reserved before the verification, so that concurrent attempts cannot exceed the limits.
     services.rate_limiter.reserve_request(*limits)
     with services.database.begin_transaction() as session:
-        # The lock prevents a concurrent password reset from missing the new session.
+        account = find_account(session, body.email)
+    # Verified between the transactions, so that hashing holds no connection and no account lock.
+    password_hash = account.password_hash if account else None
+    if not verify_password(body.password, password_hash):
+        raise UnauthorizedError(WRONG_CREDENTIALS_MESSAGE)
+    with services.database.begin_transaction() as session:
         account = find_account(session, body.email, for_update=True)
-        is_verified = verify_password(body.password, account.password_hash if account else None)
-        if account is None or not is_verified:
-            raise UnauthorizedError("Wrong email or password")
+        # A password reset or an account deletion can commit during the verification.
+        if account is None or account.password_hash != password_hash:
+            raise UnauthorizedError(WRONG_CREDENTIALS_MESSAGE)
         response = issue_token(services, session, account, uuid4())
     services.rate_limiter.release_request(*limits)
     return response
@@ -77,5 +87,8 @@ def delete_account(account_id: AccountIdDep, services: ServicesDep) -> None:
         account = lock_account(session, account_id)
         revoke_all_sessions(session, account_id)
         session.delete(account)
-    # If the process stops here, the next purge removes the directory.
-    services.image_storage.delete_account_files(account_id)
+    # The deletion is committed, so the request succeeds. The purge removes any remaining files.
+    try:
+        services.image_storage.delete_account_files(account_id)
+    except OSError as error:
+        logger.error("Could not delete the image files of a deleted account: %s", error)

@@ -18,6 +18,10 @@ from app.sync.listener import notify_change
 JWT_ALGORITHM = "HS256"
 
 
+def load_signing_key(services: Services) -> jwt.Key:
+    return jwt.Key.load(services.config.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
 def issue_token(
     services: Services, session: Session, account: Account, auth_session_id: UUID
 ) -> SessionResponse:
@@ -25,7 +29,7 @@ def issue_token(
     expires_at = services.clock() + timedelta(days=services.config.session_lifetime_days)
     session.merge(AuthSession(user_id=account.id, id=auth_session_id, expires_at=expires_at))
     claims = {"sub": str(account.id), "sid": str(auth_session_id), "exp": expires_at}
-    token = jwt.encode(claims, services.config.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(services), JWT_ALGORITHM)
     return SessionResponse(token=token, account=AccountResponse.model_validate(account))
 
 
@@ -40,7 +44,7 @@ def authenticate_token(services: Services, token: str) -> AuthSession:
     try:
         claims = jwt.decode(
             token,
-            services.config.jwt_secret.get_secret_value(),
+            load_signing_key(services),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["sub", "sid", "exp"]},
         )
