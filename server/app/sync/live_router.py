@@ -1,5 +1,6 @@
-import asyncio
+from contextlib import suppress
 
+import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
@@ -21,15 +22,21 @@ async def stream_cursors(websocket: WebSocket, services: ServicesDep) -> None:
     await websocket.accept()
     try:
         token = await receive_token(websocket)
-        async with asyncio.TaskGroup() as task_group:
-            task_group.create_task(send_cursors(websocket, services, token))
-            task_group.create_task(wait_for_disconnect(websocket))
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(send_cursors, websocket, services, token)
+            task_group.start_soon(wait_for_disconnect, websocket)
     except* WebSocketDisconnect:
         pass  # The normal end of a connection.
     except* (UnauthorizedError, ValidationError, TimeoutError):
-        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        await close_websocket(websocket, status.WS_1008_POLICY_VIOLATION)
     except* SQLAlchemyError:
-        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        await close_websocket(websocket, status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def close_websocket(websocket: WebSocket, code: int) -> None:
+    # The client may have disconnected already.
+    with suppress(WebSocketDisconnect):
+        await websocket.close(code)
 
 
 async def receive_message(websocket: WebSocket) -> str:
@@ -41,7 +48,7 @@ async def receive_message(websocket: WebSocket) -> str:
 
 
 async def receive_token(websocket: WebSocket) -> str:
-    async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+    with anyio.fail_after(AUTHENTICATION_TIMEOUT_SECONDS):
         return LiveAuthentication.model_validate_json(await receive_message(websocket)).token
 
 
@@ -53,9 +60,12 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 async def send_cursors(websocket: WebSocket, services: Services, token: str) -> None:
     auth_session = await run_in_threadpool(authenticate_token, services, token)
     with services.change_listener.subscribe_to_account(auth_session.user_id) as change_event:
+        sent_cursor = None
         while True:
             cursor = await run_in_threadpool(read_cursor, services, token)
-            await websocket.send_json({"cursor": cursor})
+            if cursor != sent_cursor:
+                await websocket.send_json({"cursor": cursor})
+                sent_cursor = cursor
             await change_event.wait()
             change_event.clear()
 

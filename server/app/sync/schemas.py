@@ -2,7 +2,7 @@ from typing import Self
 from uuid import UUID
 
 from pydantic import Field, StrictBool, ValidationInfo, field_validator, model_validator
-from pydantic_core import PydanticCustomError
+from pydantic_core import InitErrorDetails, PydanticCustomError, ValidationError
 
 from app.schemas import ApiModel
 from app.sync.field_types import (
@@ -107,8 +107,16 @@ class PushRequest(ApiModel):
     @field_validator("decks", "cards", "review_logs")
     @classmethod
     def check_unique_ids(cls, rows: list[DeletableData]) -> list[DeletableData]:
-        if len({row.id for row in rows}) < len(rows):
-            raise PydanticCustomError("duplicate_id", "Each id must occur only once in a batch")
+        """Report each repeated id at its own index, so that the client can send the rest."""
+        seen_ids: set[UUID] = set()
+        errors: list[InitErrorDetails] = []
+        for index, row in enumerate(rows):
+            if row.id in seen_ids:
+                error = PydanticCustomError("duplicate_id", "Must occur only once in a batch")
+                errors.append({"type": error, "loc": (index, "id"), "input": row.id})
+            seen_ids.add(row.id)
+        if errors:
+            raise ValidationError.from_exception_data(cls.__name__, errors)
         return rows
 
     @model_validator(mode="after")
