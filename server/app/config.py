@@ -19,7 +19,8 @@ class DatabaseConfig(BaseSettings):
     )
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
-    database_pool_size: PositiveInt = 10
+    # The purge holds its advisory lock on one connection and deletes on another.
+    database_pool_size: int = Field(default=10, ge=2)
     image_directory: Path = SERVER_DIRECTORY / "data" / "images"
 
     def get_driver_url(self) -> URL:

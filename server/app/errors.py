@@ -4,12 +4,14 @@ import errno
 import logging
 from typing import Any
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
+from fastapi.exception_handlers import http_exception_handler
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from psycopg.errors import DiskFull
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
 
 from app.schemas import ApiModel
 
@@ -43,7 +45,14 @@ def describe_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
 
 def describe_body_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
     """Like describe_errors, with the errors that any request body can cause."""
-    return describe_errors(400, 413, 422, *status_codes)
+    responses = describe_errors(400, 413, 422, *status_codes)
+    # FastAPI rejects an oversized Content-Length in plain text.
+    responses[413]["content"] = {"text/plain": {"schema": {"type": "string"}}}
+    return responses
+
+
+def is_disk_full(error: BaseException | None) -> bool:
+    return isinstance(error, OSError) and error.errno in (errno.ENOSPC, errno.EDQUOT)
 
 
 def build_disk_full_response() -> JSONResponse:
@@ -71,12 +80,20 @@ async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
 
 
 async def handle_os_error(_: Request, error: OSError) -> JSONResponse:
-    if error.errno in (errno.ENOSPC, errno.EDQUOT):
+    if is_disk_full(error):
         return build_disk_full_response()
     raise error
 
 
+async def handle_http_error(request: Request, error: HTTPException) -> Response:
+    # FastAPI spools a large upload to a temporary file and reports a failed write as a 400.
+    if is_disk_full(error.__cause__):
+        return build_disk_full_response()
+    return await http_exception_handler(request, error)
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(HTTPException)(handle_http_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(OperationalError)(handle_database_error)
     app.exception_handler(PoolTimeoutError)(handle_database_error)

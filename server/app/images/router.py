@@ -8,7 +8,7 @@ from fastapi.concurrency import run_in_threadpool
 from app.accounts.sessions import AccountIdDep
 from app.dependencies import ServicesDep
 from app.errors import describe_body_errors, describe_errors
-from app.images.service import locate_image, store_image
+from app.images.service import ImageNotFoundError, locate_image, store_image
 from app.schemas import CIPHERTEXT_OVERHEAD_BYTES
 
 router = APIRouter(prefix="/images", tags=["images"], responses=describe_errors(401, 422))
@@ -47,5 +47,9 @@ async def download_image(
     image_id: ImageId, account_id: AccountIdDep, services: ServicesDep
 ) -> Response:
     path = await run_in_threadpool(locate_image, services, account_id, image_id)
-    async with aiofiles.open(path, "rb") as file:
-        return Response(await file.read(), media_type=BINARY_MEDIA_TYPE)
+    try:
+        async with aiofiles.open(path, "rb") as file:
+            return Response(await file.read(), media_type=BINARY_MEDIA_TYPE)
+    except FileNotFoundError:
+        # The purge or an account deletion removed the file after locate_image returned.
+        raise ImageNotFoundError from None

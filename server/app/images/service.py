@@ -9,6 +9,11 @@ from app.dependencies import Services
 from app.images.models import CardImage
 
 
+class ImageNotFoundError(HTTPException):
+    def __init__(self) -> None:
+        super().__init__(404, "The image has not been uploaded")
+
+
 def store_image(services: Services, account_id: UUID, image_id: UUID, temporary_path: Path) -> None:
     """Move an uploaded file into storage. Images are immutable, so a repeated upload is ignored."""
     byte_size = temporary_path.stat().st_size
@@ -29,8 +34,10 @@ def store_image(services: Services, account_id: UUID, image_id: UUID, temporary_
                 unreferenced_since=services.clock(),
             )
             session.add(image)
-        if not services.image_storage.get_path(account_id, image_id).exists():
-            services.image_storage.move_file(temporary_path, account_id, image_id)
+        elif services.image_storage.get_path(account_id, image_id).exists():
+            return
+        # The file moves before the row commits. The purge removes a file that has no row.
+        services.image_storage.move_file(temporary_path, account_id, image_id)
 
 
 def locate_image(services: Services, account_id: UUID, image_id: UUID) -> Path:
@@ -39,5 +46,5 @@ def locate_image(services: Services, account_id: UUID, image_id: UUID) -> Path:
     with services.database.begin_transaction() as session:
         image = session.get(CardImage, {"user_id": account_id, "id": image_id})
     if image is None or not path.exists():
-        raise HTTPException(404, "The image has not been uploaded")
+        raise ImageNotFoundError
     return path

@@ -48,7 +48,9 @@ class ImageStorage:
 
     def move_file(self, temporary_path: Path, account_id: UUID, image_id: UUID) -> None:
         path = self.get_path(account_id, image_id)
-        path.parent.mkdir(parents=True, exist_ok=True)
+        if not path.parent.exists():
+            path.parent.mkdir(parents=True, exist_ok=True)
+            sync_directory(self._accounts_directory)
         temporary_path.replace(path)
         sync_directory(path.parent)
 

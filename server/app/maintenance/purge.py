@@ -1,7 +1,9 @@
+import logging
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, delete, exists, func, select, update
+from sqlalchemy.orm import class_mapper
+from sqlmodel import Session, col, delete, exists, func, select, tuple_, update
 
 from app.accounts.models import Account, AuthSession, PasswordReset
 from app.clock import convert_to_microseconds
@@ -10,6 +12,8 @@ from app.images.models import CardImage
 from app.images.storage import ImageStorage
 from app.sync.models import Card, Deck, DeletableRow, ReviewLog
 from app.throttling.models import RateLimitCounter
+
+logger = logging.getLogger(__name__)
 
 RETENTION_PERIOD = timedelta(days=30)
 TEMPORARY_FILE_LIFETIME = timedelta(days=1)
@@ -24,7 +28,10 @@ def run_purge(database: Database, storage: ImageStorage, now: datetime) -> bool:
             return False
         account_ids = storage.list_account_ids() | find_accounts_to_purge(lock_session, now)
         for account_id in account_ids:
-            purge_account(database, storage, account_id, now)
+            try:
+                purge_account(database, storage, account_id, now)
+            except OSError as error:
+                logger.error("Could not purge the files of account %s: %s", account_id, error)
         purge_expired_rows(database, now)
         storage.delete_temporary_files(modified_before=now - TEMPORARY_FILE_LIFETIME)
     return True
@@ -65,7 +72,7 @@ def purge_tombstones(session: Session, account: Account, now: datetime) -> None:
 
 def purge_images(session: Session, storage: ImageStorage, account_id: UUID, now: datetime) -> None:
     is_referenced = exists().where(
-        col(Card.user_id) == account_id, col(Card.image_id) == CardImage.id
+        col(Card.user_id) == account_id, col(Card.image_id) == CardImage.id, ~col(Card.deleted)
     )
     is_marked = col(CardImage.unreferenced_since).is_not(None)
     is_expired = col(CardImage.unreferenced_since) <= now - RETENTION_PERIOD
@@ -83,4 +90,11 @@ def purge_images(session: Session, storage: ImageStorage, account_id: UUID, now:
 def purge_expired_rows(database: Database, now: datetime) -> None:
     with database.begin_transaction() as session:
         for model in (AuthSession, PasswordReset, RateLimitCounter):
-            session.exec(delete(model).where(col(model.expires_at) <= now))
+            primary_key = class_mapper(model).primary_key
+            # Requests lock these rows in another order, so waiting for one could deadlock.
+            expired_keys = (
+                select(*primary_key)
+                .where(col(model.expires_at) <= now)
+                .with_for_update(skip_locked=True)
+            )
+            session.exec(delete(model).where(tuple_(*primary_key).in_(expired_keys)))

@@ -18,7 +18,7 @@ def rotate_sync_epoch(session: Session, account: Account, now: datetime) -> None
 
 def rotate_all_sync_epochs(session: Session, now: datetime) -> int:
     """Return the number of accounts."""
-    accounts = session.exec(select(Account).with_for_update()).all()
-    for account in accounts:
-        rotate_sync_epoch(session, account, now)
-    return len(accounts)
+    account_ids = session.exec(select(Account.id).with_for_update()).all()
+    for account_id in account_ids:
+        rotate_sync_epoch(session, session.get_one(Account, account_id), now)
+    return len(account_ids)

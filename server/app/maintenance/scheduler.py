@@ -1,6 +1,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from apscheduler.job import Job
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from app.dependencies import Services
@@ -8,10 +9,10 @@ from app.maintenance.purge import run_purge
 
 
 @contextmanager
-def schedule_purge(services: Services) -> Iterator[None]:
+def schedule_purge(services: Services) -> Iterator[Job]:
     """Run the purge at the start of every hour while the context is open."""
     scheduler = BackgroundScheduler(timezone="UTC")
-    scheduler.add_job(
+    job = scheduler.add_job(
         lambda: run_purge(services.database, services.image_storage, services.clock()),
         trigger="cron",
         minute=0,
@@ -20,6 +21,6 @@ def schedule_purge(services: Services) -> Iterator[None]:
     )
     scheduler.start()
     try:
-        yield
+        yield job
     finally:
         scheduler.shutdown()
