@@ -12,5 +12,6 @@ class Vault(AccountRow, table=True):
     wrapped_master_key: str
     key_check: str
     version: int
-    # A vault restored from a backup can be several versions behind the one on a device.
+    # A vault restored from a backup can be several versions behind the one on a device. The flag
+    # is never cleared, because the device with the newest vault may be the last to sync.
     is_restored: bool = False

@@ -42,7 +42,7 @@ def replace_vault(
         is_newer_than_backup = vault.is_restored and body.version > vault.version
         if not (is_next_version or is_newer_than_backup):
             raise HTTPException(409, f"Expected vault version {vault.version + 1}")
-        vault.sqlmodel_update({**body.model_dump(), "is_restored": False})
+        vault.sqlmodel_update(body.model_dump())
         advance_cursor(session, account, now)
     return body
 
