@@ -21,18 +21,16 @@ class CardGenerator(Protocol):
 class ChatCardGenerator:
     """Generates cards through an OpenAI-compatible chat completions endpoint."""
 
-    def __init__(
-        self, client: AsyncOpenAI, model: str, timeout_seconds: float = TOTAL_TIMEOUT_SECONDS
-    ) -> None:
-        self._client = client
+    def __init__(self, client: AsyncOpenAI, model: str) -> None:
+        # The first access imports modules, which would block the event loop during a request.
+        self._completions = client.chat.completions.with_raw_response
         self._model = model
-        self._timeout_seconds = timeout_seconds
 
     async def generate_cards(self, topic: str, count: int) -> list[PlaintextCard]:
         try:
-            async with asyncio.timeout(self._timeout_seconds):
+            async with asyncio.timeout(TOTAL_TIMEOUT_SECONDS):
                 # The client library does not validate responses, so parse_completion does.
-                response = await self._client.chat.completions.with_raw_response.create(
+                response = await self._completions.create(
                     model=self._model,
                     messages=build_messages(topic, count),
                     response_format=RESPONSE_FORMAT,

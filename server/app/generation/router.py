@@ -1,4 +1,6 @@
 import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, HTTPException
 from fastapi.concurrency import run_in_threadpool
@@ -8,7 +10,8 @@ from app.dependencies import NowDep, ServicesDep
 from app.errors import describe_body_errors
 from app.generation.reply import GenerationError
 from app.generation.schemas import GenerationRequest, GenerationResponse
-from app.throttling.limits import build_generation_limit
+from app.throttling.limits import RateLimit, build_generation_limit
+from app.throttling.service import RateLimiter
 
 logger = logging.getLogger(__name__)
 
@@ -22,11 +25,21 @@ async def generate_cards(
     if services.card_generator is None:
         raise HTTPException(503, "AI_BASE_URL and AI_MODEL are not configured")
     limit = build_generation_limit(account_id, now)
-    await run_in_threadpool(services.rate_limiter.reserve_request, limit)
     try:
-        cards = await services.card_generator.generate_cards(body.topic, body.count)
+        async with reserve_quota(services.rate_limiter, limit):
+            cards = await services.card_generator.generate_cards(body.topic, body.count)
     except GenerationError as error:
         logger.warning("Card generation failed: %s", error)
-        await run_in_threadpool(services.rate_limiter.release_request, limit)
         raise HTTPException(502, str(error)) from None
     return GenerationResponse(cards=cards)
+
+
+@asynccontextmanager
+async def reserve_quota(rate_limiter: RateLimiter, limit: RateLimit) -> AsyncIterator[None]:
+    """Count one request against limit, unless the block raises an exception."""
+    await run_in_threadpool(rate_limiter.reserve_request, limit)
+    try:
+        yield
+    except Exception:
+        await run_in_threadpool(rate_limiter.release_request, limit)
+        raise

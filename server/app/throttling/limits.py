@@ -1,7 +1,7 @@
 """Every rate limit of the API."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime, time, timedelta
 from uuid import UUID
 
 from app.config import Config
@@ -39,5 +39,6 @@ def build_reset_email_limit(config: Config, email: str) -> RateLimit:
 
 
 def build_generation_limit(account_id: UUID, now: datetime) -> RateLimit:
-    subject = f"{account_id}:{now.astimezone(UTC).date()}"
-    return RateLimit("generation", subject, GENERATIONS_PER_DAY, timedelta(days=1))
+    utc_date = now.astimezone(UTC).date()
+    window = datetime.combine(utc_date + timedelta(days=1), time.min, UTC) - now
+    return RateLimit("generation", f"{account_id}:{utc_date}", GENERATIONS_PER_DAY, window)
