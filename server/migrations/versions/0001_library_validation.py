@@ -7,10 +7,12 @@ down_revision = None
 
 
 def upgrade() -> None:
+    # The API trims all Unicode white space, but \s covers only what the database locale defines.
     op.execute(r"""
         CREATE FUNCTION is_valid_library_text(value text, max_length integer) RETURNS boolean
         LANGUAGE sql IMMUTABLE
-        RETURN value ~ '\S' AND char_length(value) <= max_length
+        RETURN value ~ '[^\s\u0085\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000]'
+            AND char_length(value) <= max_length
     """)
     op.execute("""
         CREATE FUNCTION is_valid_library_card(card jsonb) RETURNS boolean
