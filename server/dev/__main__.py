@@ -1,9 +1,6 @@
 """Dev entry: prepares the database and serves the API with stand-ins for mail and AI."""
 
-import sys
-
 import uvicorn
-from sqlalchemy.exc import DBAPIError
 
 from app.accounts.mailer import create_mailer
 from app.cli import load_library
@@ -18,11 +15,7 @@ from dev.fake_generator import FakeCardGenerator
 
 def main() -> None:
     config = DevConfig()
-    try:
-        prepare_database(config)
-    except DBAPIError as error:
-        reason = str(error.orig).splitlines()[0]
-        sys.exit(f"Cannot use PostgreSQL; set DATABASE_URL to a role with CREATEDB ({reason})")
+    prepare_database(config)
     print(load_library(config))
 
     app = create_app(

@@ -1,5 +1,6 @@
 """Creates and migrates the databases of the dev entry, the tests and the benchmarks."""
 
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import uuid4
@@ -7,6 +8,7 @@ from uuid import uuid4
 from alembic import command
 from alembic.config import Config as AlembicConfig
 from sqlalchemy import Connection, NullPool
+from sqlalchemy.exc import DBAPIError
 from sqlmodel import create_engine, text
 
 from app.config import SERVER_DIRECTORY, DatabaseConfig
@@ -32,8 +34,13 @@ def build_alembic_config(config: DatabaseConfig) -> AlembicConfig:
 
 
 def prepare_database(config: DatabaseConfig) -> None:
-    create_missing_database(config)
-    command.upgrade(build_alembic_config(config), "head")
+    """Create and migrate the database, or exit with a one-line explanation."""
+    try:
+        create_missing_database(config)
+        command.upgrade(build_alembic_config(config), "head")
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
+        sys.exit(f"Cannot use PostgreSQL; set DATABASE_URL to a role with CREATEDB ({reason})")
 
 
 @contextmanager
