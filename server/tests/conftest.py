@@ -1,12 +1,18 @@
+from contextlib import ExitStack, closing
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 
-from app.config import Config
+from app.config import Config, DatabaseConfig
+from app.database import Database
+from app.images.storage import ImageStorage
 from app.main import create_app
 from dev.databases import create_temporary_database
 from dev.test_controls import RecordingMailer
-from tests.support import FakeClock, create_test_account
+from tests.api import create_test_account
+from tests.model_stub import serve_model_stub
+from tests.support import FakeClock
 
 
 @pytest.fixture(scope="session")
@@ -15,11 +21,45 @@ def database_url():
         yield url
 
 
+@pytest.fixture(scope="session")
+def database(database_url):
+    with closing(Database(DatabaseConfig(database_url=database_url))) as database:
+        yield database
+
+
+@pytest.fixture(autouse=True)
+def empty_tables(database):
+    with database.begin_transaction() as session:
+        for table in SQLModel.metadata.sorted_tables:
+            session.exec(table.delete())
+
+
+@pytest.fixture(autouse=True)
+def environment(monkeypatch, database_url, image_directory):
+    """Replace the developer's variables and .env file with the test configuration."""
+    for config_class in (Config, DatabaseConfig):
+        monkeypatch.setitem(config_class.model_config, "env_file", None)
+    for name in Config.model_fields:
+        monkeypatch.delenv(name.upper(), raising=False)
+    monkeypatch.setenv("DATABASE_URL", database_url)
+    monkeypatch.setenv("JWT_SECRET", "s" * 32)
+    monkeypatch.setenv("IMAGE_DIRECTORY", str(image_directory))
+
+
 @pytest.fixture
-def config(database_url, tmp_path):
-    return Config(
-        _env_file=None, database_url=database_url, jwt_secret="s" * 32, image_directory=tmp_path
-    )
+def unreachable_database_url(tmp_path):
+    """An address whose Unix socket directory is empty."""
+    return f"postgresql:///hushcards?host={tmp_path}"
+
+
+@pytest.fixture
+def image_directory(tmp_path):
+    return tmp_path / "images"
+
+
+@pytest.fixture
+def image_storage(image_directory):
+    return ImageStorage(image_directory)
 
 
 @pytest.fixture
@@ -33,23 +73,27 @@ def mailer():
 
 
 @pytest.fixture
-def app(config, clock, mailer):
-    app = create_app(config, clock=clock, mailer=mailer)
-    with app.state.services.database.begin_transaction() as session:
-        for table in SQLModel.metadata.sorted_tables:
-            session.exec(table.delete())
-    return app
+def model_stub():
+    with serve_model_stub() as stub:
+        yield stub
 
 
 @pytest.fixture
-def services(app):
-    return app.state.services
+def create_client(clock, mailer):
+    """Return a function that starts another app instance, with overrides for Config."""
+    with ExitStack() as stack:
+
+        def create_client(*, mailer=mailer, card_generator=None, **overrides):
+            config = Config(**overrides)
+            app = create_app(config, clock=clock, mailer=mailer, card_generator=card_generator)
+            return stack.enter_context(TestClient(app))
+
+        yield create_client
 
 
 @pytest.fixture
-def client(app):
-    with TestClient(app) as client:
-        yield client
+def client(create_client):
+    return create_client()
 
 
 @pytest.fixture
