@@ -7,7 +7,7 @@ from contextlib import closing
 from sqlalchemy.exc import DBAPIError
 
 from app.clock import get_system_time
-from app.config import DatabaseConfig
+from app.config import DatabaseConfig, load_config
 from app.database import Database
 from app.images.storage import ImageStorage
 from app.library.loader import load_library_decks
@@ -45,7 +45,7 @@ def main(arguments: list[str] | None = None) -> None:
         subparsers.add_parser(name, help=command.__doc__)
     command = COMMANDS[parser.parse_args(arguments).command]
     try:
-        print(command(DatabaseConfig()))
+        print(command(load_config(DatabaseConfig)))
     except DBAPIError as error:
         reason = str(error.orig).splitlines()[0]
         sys.exit(f"The command failed on the database at DATABASE_URL: {reason}")

@@ -1,11 +1,15 @@
+import sys
 from pathlib import Path
-from typing import Literal
+from typing import Literal, TypeVar
 
-from pydantic import Field, PositiveInt, SecretStr
+from pydantic import Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
+
+# Uvicorn stops when a worker exits with this status. After any other, it restarts the worker.
+STARTUP_FAILURE_STATUS = 3
 
 
 class DatabaseConfig(BaseSettings):
@@ -50,3 +54,16 @@ class Config(DatabaseConfig):
     ai_base_url: str | None = None
     ai_model: str | None = None
     ai_api_key: SecretStr | None = None
+
+
+ConfigT = TypeVar("ConfigT", bound=DatabaseConfig)
+
+
+def load_config(config_class: type[ConfigT]) -> ConfigT:
+    """Read config_class from the environment, or exit with one line per invalid variable."""
+    try:
+        return config_class()
+    except ValidationError as error:
+        for item in error.errors():
+            print(f"Invalid {str(item['loc'][0]).upper()}: {item['msg']}", file=sys.stderr)
+        sys.exit(STARTUP_FAILURE_STATUS)

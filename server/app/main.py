@@ -8,7 +8,7 @@ from app.accounts.mailer import Mailer, create_mailer
 from app.accounts.reset_router import router as reset_router
 from app.accounts.router import router as accounts_router
 from app.clock import Clock, get_system_time
-from app.config import Config
+from app.config import Config, load_config
 from app.database import Database
 from app.dependencies import Services
 from app.errors import describe_errors, register_error_handlers
@@ -57,7 +57,7 @@ def create_app(
     card_generator: CardGenerator | None = None,
     clock: Clock = get_system_time,
 ) -> FastAPI:
-    config = config or Config()
+    config = config or load_config(Config)
     database = Database(config)
     restrict_library_logging()
 

@@ -2,6 +2,7 @@ import re
 
 import pytest
 from pydantic import ValidationError
+from uvicorn.config import STARTUP_FAILURE
 
 from app.config import SERVER_DIRECTORY, Config
 from app.main import create_app
@@ -10,24 +11,29 @@ EXAMPLE_PATH = SERVER_DIRECTORY / ".env.example"
 
 
 @pytest.mark.parametrize("name", ["DATABASE_URL", "JWT_SECRET"])
-def test_app_refuses_to_start_without_a_required_variable(monkeypatch, name):
+def test_app_refuses_to_start_without_a_required_variable(monkeypatch, capsys, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(ValidationError, match=name.lower()):
+    with pytest.raises(SystemExit) as system_exit:
         create_app()
+
+    assert system_exit.value.code == STARTUP_FAILURE
+    assert capsys.readouterr().err == f"Invalid {name}: Field required\n"
 
 
 @pytest.mark.parametrize(
     ("name", "value"),
     [("JWT_SECRET", "hunter2"), ("DATABASE_URL", "mysql://user:hunter2@localhost/cards")],
 )
-def test_invalid_secret_is_rejected_without_being_quoted(monkeypatch, name, value):
+def test_invalid_secret_is_rejected_without_being_quoted(monkeypatch, capsys, name, value):
     monkeypatch.setenv(name, value)
 
-    with pytest.raises(ValidationError, match=name.lower()) as error:
+    with pytest.raises(SystemExit):
         create_app()
 
-    assert "hunter2" not in str(error.value)
+    message = capsys.readouterr().err
+    assert name in message
+    assert "hunter2" not in message
 
 
 def test_pool_must_have_two_connections():
