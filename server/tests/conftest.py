@@ -1,6 +1,7 @@
 from contextlib import ExitStack, closing
 
 import pytest
+from argon2 import PasswordHasher
 from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 
@@ -44,6 +45,13 @@ def environment(monkeypatch, database_url, image_directory):
     monkeypatch.setenv("DATABASE_URL", database_url)
     monkeypatch.setenv("JWT_SECRET", "s" * 32)
     monkeypatch.setenv("IMAGE_DIRECTORY", str(image_directory))
+
+
+@pytest.fixture(autouse=True)
+def minimal_argon2_cost(monkeypatch):
+    """Most tests sign up, and hashing at the production cost would dominate their run time."""
+    hasher = PasswordHasher(time_cost=1, memory_cost=8, parallelism=1)
+    monkeypatch.setattr("app.accounts.passwords.password_hasher", hasher)
 
 
 @pytest.fixture

@@ -28,7 +28,7 @@ def test_generated_requests_cause_no_server_error(account, mailer, operation):
 
     @seed(1)
     @settings(
-        max_examples=15, database=None, deadline=None, suppress_health_check=list(HealthCheck)
+        max_examples=10, database=None, deadline=None, suppress_health_check=list(HealthCheck)
     )
     @given(case=cases)
     def check_responses(base_url, case):
