@@ -19,7 +19,7 @@ from app.images.router import router as images_router
 from app.images.storage import ImageStorage
 from app.library.router import router as library_router
 from app.maintenance.scheduler import schedule_purge
-from app.privacy import NoStoreMiddleware, restrict_library_logging
+from app.privacy import NoStoreMiddleware, disable_access_logs
 from app.sync.listener import ChangeListener
 from app.sync.live_router import router as live_router
 from app.sync.router import router as sync_router
@@ -59,7 +59,7 @@ def create_app(
 ) -> FastAPI:
     config = config or load_config(Config)
     database = Database(config)
-    restrict_library_logging()
+    disable_access_logs()
 
     app = FastAPI(
         title="Hushcards API",

@@ -10,13 +10,11 @@ def exclude_websocket_handshakes(record: logging.LogRecord) -> bool:
     return '"WebSocket ' not in str(record.msg)
 
 
-def restrict_library_logging() -> None:
+def disable_access_logs() -> None:
     # The access log would record IP addresses, study times and library search terms.
     logging.getLogger("uvicorn.access").disabled = True
     # Uvicorn writes the access lines of WebSockets to its error log.
     logging.getLogger("uvicorn.error").addFilter(exclude_websocket_handshakes)
-    # At DEBUG level, this client can log request bodies, which contain the topic.
-    logging.getLogger("openai").setLevel(logging.WARNING)
 
 
 class NoStoreMiddleware:
