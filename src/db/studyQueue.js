@@ -1,0 +1,68 @@
+/** Queries over the cards to study. A `deckId` of null selects all decks. */
+
+/** A card is due at a time if it satisfies this condition and its `due` is not after that time. */
+export const IS_SCHEDULED = "cards.deleted = 0 AND state != 'new'";
+
+const IS_NEW = "deleted = 0 AND state = 'new'";
+
+function buildDeckFilter(deckId) {
+  return deckId ? { sql: 'AND deckId = ?', params: [deckId] } : { sql: '', params: [] };
+}
+
+/** Returns the scheduled card with the earliest due time, whether or not it is due yet. */
+export function findEarliestCardRow(database, deckId) {
+  const filter = buildDeckFilter(deckId);
+  return database.queryRow(
+    `SELECT * FROM cards WHERE ${IS_SCHEDULED} ${filter.sql} ORDER BY due LIMIT 1`,
+    filter.params,
+  );
+}
+
+export function findNewCardRow(database, deckId) {
+  const filter = buildDeckFilter(deckId);
+  return database.queryRow(
+    `SELECT * FROM cards INDEXED BY ${deckId ? 'cards_new_by_deck' : 'cards_new'}
+     WHERE ${IS_NEW} ${filter.sql} ORDER BY createdAt LIMIT 1`,
+    filter.params,
+  );
+}
+
+/** Returns a card in learning that is due by `dueBy`; `lastCardId` only if there is no other. */
+export function findLearningCardRow(database, deckId, { dueBy, lastCardId }) {
+  const filter = buildDeckFilter(deckId);
+  return database.queryRow(
+    `SELECT * FROM cards WHERE ${IS_SCHEDULED} ${filter.sql} AND due <= ? AND state != 'review'
+     ORDER BY id IS ?, due LIMIT 1`,
+    [...filter.params, dueBy, lastCardId],
+  );
+}
+
+/** Counts the cards that are due at `dueBy` but were not yet due at `dueAfter`. */
+export async function countDueCards(database, deckId, { dueAfter = -1, dueBy }) {
+  const filter = buildDeckFilter(deckId);
+  const row = await database.queryRow(
+    `SELECT count(*) AS cardCount FROM cards
+     WHERE ${IS_SCHEDULED} ${filter.sql} AND due > ? AND due <= ?`,
+    [...filter.params, dueAfter, dueBy],
+  );
+  return row.cardCount;
+}
+
+export async function countLearningCards(database, deckId, { dueAfter, dueBy }) {
+  const filter = buildDeckFilter(deckId);
+  const row = await database.queryRow(
+    `SELECT count(*) AS cardCount FROM cards
+     WHERE ${IS_SCHEDULED} ${filter.sql} AND due > ? AND due <= ? AND state != 'review'`,
+    [...filter.params, dueAfter, dueBy],
+  );
+  return row.cardCount;
+}
+
+export async function countNewCards(database, deckId) {
+  const filter = buildDeckFilter(deckId);
+  const row = await database.queryRow(
+    `SELECT coalesce(sum(newCount), 0) AS cardCount FROM deck_counts WHERE true ${filter.sql}`,
+    filter.params,
+  );
+  return row.cardCount;
+}
