@@ -1,0 +1,51 @@
+/** Writes of many cards within a caller's transaction. */
+import { chunk } from 'es-toolkit';
+
+import { clearEncryptedFields, encryptRow } from './rowEncryption';
+import { cardSchema } from './schemas';
+import { getNextTimestamp } from './store';
+import { saveLocalRows } from '../../db/syncedRows';
+import { CARDS } from '../../db/tables';
+import { createNewSchedule } from '../scheduling/scheduler';
+
+/** Cards processed between two database calls. Each call lets the screen update. */
+export const CARD_BATCH_SIZE = 250;
+
+/**
+ * Adds cards to a deck and returns their ids. Each card's `createdAt` is `firstCreatedAt` plus its
+ * index, which keeps the source order on every device.
+ *
+ * @param {{front: string, back: string, notes?: string, imageId?: string, schedule?: object}[]} cards
+ */
+export async function insertCards(store, transaction, { deckId, cards, firstCreatedAt }) {
+  const now = store.clock.now();
+  const ids = [];
+  for (const batch of chunk(cards, CARD_BATCH_SIZE)) {
+    const rows = batch.map((card, index) =>
+      encryptRow(store, 'card', {
+        id: store.crypto.generateUuid(),
+        deckId,
+        imageId: card.imageId,
+        createdAt: (firstCreatedAt ?? now) + ids.length + index,
+        updatedAt: now,
+        scheduleUpdatedAt: now,
+        deleted: false,
+        ...cardSchema.parse(card),
+        ...(card.schedule ?? createNewSchedule(now)),
+      }),
+    );
+    await saveLocalRows(transaction, CARDS, rows);
+    ids.push(...rows.map((row) => row.id));
+  }
+  return ids;
+}
+
+export function tombstoneCards(store, transaction, rows) {
+  const tombstones = rows.map((row) => ({
+    ...clearEncryptedFields('card', row),
+    imageId: null,
+    updatedAt: getNextTimestamp(store, row.updatedAt),
+    deleted: true,
+  }));
+  return saveLocalRows(transaction, CARDS, tombstones);
+}

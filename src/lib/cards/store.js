@@ -1,0 +1,23 @@
+import { createCipher } from '../crypto/cipher';
+
+/** Returns the card store: everything needed to read and write plaintext. */
+export function createCardStore({ database, crypto, clock, fileStore, events }, masterKey) {
+  const cipher = createCipher(crypto, masterKey);
+  return { database, crypto, clock, fileStore, events, masterKey, cipher, formReaders: new Set() };
+}
+
+/**
+ * Runs a local write in one transaction, then tells the screens, sync and reminders about it.
+ *
+ * @param {'content' | 'rating' | 'settings'} subject
+ */
+export async function commitChange(store, subject, callback) {
+  const result = await store.database.runTransaction(callback);
+  store.events.emit('localChange', subject);
+  return result;
+}
+
+/** A write must win over the value that it replaces, even if that came from a faster clock. */
+export function getNextTimestamp(store, previousTimestamp = 0) {
+  return Math.max(store.clock.now(), previousTimestamp + 1);
+}
