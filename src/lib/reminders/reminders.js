@@ -1,0 +1,64 @@
+import { Mutex } from 'async-mutex';
+import { debounce } from 'es-toolkit';
+
+import { openDatabase } from '../../db/database';
+import { combineCleanups, subscribeToEvent } from '../events';
+import { logError } from '../logging';
+import { planReminders } from './reminderPlan';
+
+const REFRESH_DEBOUNCE_MS = 500;
+
+// Shared by the app and the background task: interleaved refreshes would leave stale reminders.
+const refreshMutex = new Mutex();
+
+/** Replaces all scheduled notifications with the current plan. */
+export function refreshReminders({ database, notifier, backgroundTask, clock }) {
+  return refreshMutex.runExclusive(async () => {
+    const isPermitted = (await notifier.getPermission()) === 'granted';
+    const reminders = isPermitted ? await planReminders(database, clock.now()) : [];
+    await notifier.cancel();
+    for (const { time, count } of reminders) await notifier.schedule(time, count);
+    await backgroundTask.setEnabled(reminders.length > 0);
+  });
+}
+
+/** The body of the background task. Due times are not encrypted, so it needs no key. */
+export async function refreshRemindersInBackground(services) {
+  const database = await openDatabase(await services.openConnection());
+  try {
+    await refreshReminders({ ...services, database });
+  } finally {
+    await database.closeConnection();
+  }
+}
+
+/** Shows the system prompt if this device has never shown it. Returns the permission. */
+export async function requestReminderPermission(runtime) {
+  const { notifier } = runtime;
+  if ((await notifier.getPermission()) === 'undetermined') {
+    await notifier.requestPermission();
+    await refreshReminders(runtime);
+  }
+  return notifier.getPermission();
+}
+
+/** Refreshes the reminders whenever their counts can change. Returns a function that stops. */
+export function startReminderTriggers(runtime) {
+  const { appState, events } = runtime;
+  const refreshNow = () => refreshReminders(runtime).catch(logError);
+  const refreshSoon = debounce(refreshNow, REFRESH_DEBOUNCE_MS);
+
+  // A plan counts a month of due cards. Ratings wait for studyEnd, which keeps their cost flat.
+  function handleLocalChange(subject) {
+    if (subject !== 'rating') refreshSoon();
+  }
+
+  refreshSoon();
+  return combineCleanups([
+    subscribeToEvent(events, 'localChange', handleLocalChange),
+    subscribeToEvent(events, 'remoteChange', refreshSoon),
+    subscribeToEvent(events, 'studyEnd', refreshSoon),
+    appState.subscribe(refreshNow),
+    refreshSoon.cancel,
+  ]);
+}

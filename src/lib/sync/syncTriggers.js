@@ -1,0 +1,69 @@
+import { debounce } from 'es-toolkit';
+
+import { combineCleanups, subscribeToEvent } from '../events';
+import { logError } from '../logging';
+import { recoverDecksIfUnlocked } from './deckRecovery';
+import { connectLiveUpdates } from './liveUpdates';
+
+const WRITE_DEBOUNCE_MS = 2000;
+
+/** Holds a WebSocket while the engine is started, the device online and the app in the foreground. */
+function startLiveUpdates(runtime) {
+  const { session, syncEngine } = runtime;
+  let closeSocket = null;
+
+  function updateSocket() {
+    const { isStarted, isOnline } = syncEngine.status.getState();
+    if (isStarted && isOnline && !session.getState().isInBackground) {
+      closeSocket ??= connectLiveUpdates(runtime, {
+        onCursor: (cursor) => syncEngine.syncToCursor(cursor).catch(logError),
+        // The 401 of this sync ends the session.
+        onRejected: syncEngine.syncNow,
+      });
+    } else {
+      closeSocket?.();
+      closeSocket = null;
+    }
+  }
+
+  return combineCleanups([
+    session.subscribe(updateSocket),
+    syncEngine.status.subscribe(updateSocket),
+    () => closeSocket?.(),
+  ]);
+}
+
+/** Starts the sync engine and connects it to its triggers. Returns a function that disconnects it. */
+export function startSyncTriggers(runtime) {
+  const { appState, connectivity, events, session, syncEngine } = runtime;
+  const syncAfterWrite = debounce(syncEngine.syncUnlessBackingOff, WRITE_DEBOUNCE_MS);
+
+  function handleSessionChange(state, previousState) {
+    const canSync = Boolean(state.token) && state.hasVault;
+    const couldSync = Boolean(previousState.token) && previousState.hasVault;
+    if (canSync && !couldSync) syncEngine.start();
+    if (!canSync && couldSync) syncEngine.stop();
+    if (state.store && !previousState.store) recoverDecksIfUnlocked(runtime).catch(logError);
+  }
+
+  function handleConnectivityChange(isOnline) {
+    if (isOnline === syncEngine.status.getState().isOnline) return;
+    syncEngine.status.setState({ isOnline });
+    if (isOnline) syncEngine.syncNow();
+  }
+
+  const stopTriggers = combineCleanups([
+    session.subscribe(handleSessionChange),
+    connectivity.subscribe(handleConnectivityChange),
+    // Timers stop in the background, so a debounced write is pushed before that.
+    appState.subscribe((isForeground) =>
+      isForeground ? syncEngine.syncNow() : syncAfterWrite.flush(),
+    ),
+    subscribeToEvent(events, 'localChange', syncAfterWrite),
+    subscribeToEvent(events, 'remoteChange', syncEngine.downloadImages),
+    startLiveUpdates(runtime),
+    syncAfterWrite.cancel,
+  ]);
+  syncEngine.start();
+  return stopTriggers;
+}
