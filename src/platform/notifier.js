@@ -1,0 +1,61 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { formatCount } from '../lib/text';
+
+const CHANNEL_ID = 'daily-reminder';
+
+function convertPermission({ granted, status }) {
+  return granted ? 'granted' : status;
+}
+
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Daily reminder',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export function createNotifier() {
+  // Without a handler, a reminder that arrives while the app is open is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
+    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      // Android 13 shows the prompt only after a channel exists.
+      await createChannel();
+      await Notifications.requestPermissionsAsync();
+    },
+
+    /** Schedules one notification at `time`, in epoch milliseconds. */
+    async schedule(time, count) {
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        content: { title: 'Time to review', body: `${formatCount(count, 'card')} due` },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: time,
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+
+    cancel: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+    subscribeToTaps(listener) {
+      const subscription = Notifications.addNotificationResponseReceivedListener(listener);
+      return () => subscription.remove();
+    },
+  };
+}
