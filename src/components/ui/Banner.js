@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { describeError } from '../../lib/errorMessages';
+import { getTintStyle, radii, spacing } from '../../theme';
+
+const TONES = {
+  info: { color: 'accentText', defaultIcon: 'info' },
+  warning: { color: 'warning', defaultIcon: 'alert-triangle' },
+  error: { color: 'again', defaultIcon: 'alert-circle' },
+};
+
+/** `action` is an optional Button. */
+export function Banner({ tone = 'info', icon, title, message, action }) {
+  const { color, defaultIcon } = TONES[tone];
+
+  useEffect(() => {
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(title);
+  }, [tone, title]);
+
+  return (
+    <Row role={tone === 'error' ? 'alert' : undefined} style={[styles.banner, getTintStyle(color)]}>
+      <Icon name={icon ?? defaultIcon} color={color} />
+      <View style={styles.texts}>
+        <Text variant="button" color={color}>
+          {title}
+        </Text>
+        <Text variant="secondary" color="text">
+          {message}
+        </Text>
+      </View>
+      {action}
+    </Row>
+  );
+}
+
+/** Renders nothing without an `error`. See describeError for `messagesByStatus`. */
+export function ErrorBanner({ error, messagesByStatus }) {
+  return error ? <Banner tone="error" {...describeError(error, messagesByStatus)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: spacing.md, borderWidth: 1, borderRadius: radii.row },
+  texts: { flex: 1 },
+});

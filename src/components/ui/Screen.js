@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, contentColumn, sizes, spacing } from '../../theme';
+
+/**
+ * A fixed header, scrolling content and a footer that stays above the keyboard, within the safe
+ * area. Set `isScrollable` to false if the content is a list or scrolls by itself.
+ */
+export function Screen({
+  header,
+  footer,
+  children,
+  refreshControl,
+  isScrollable = true,
+  hasTabBar = false,
+  maxWidth = sizes.contentMaxWidth,
+}) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const column = [contentColumn, { maxWidth }];
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+      {header && <View style={column}>{header}</View>}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[column, styles.scrollContent]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[column, styles.fixedContent]}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <View style={[column, styles.footer]}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
+  fixedContent: { flex: 1 },
+  footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.page },
+});
