@@ -1,0 +1,44 @@
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { useCreateVault } from '../../hooks/useVault';
+import { vaultSetupSchema } from '../../lib/account/schemas';
+import { Banner, Button, Checkbox, ErrorBanner, Header, Intro, Screen } from '../ui';
+import { NewPasswordFields } from './NewPasswordFields';
+
+export function VaultSetupForm({ secondaryAction }) {
+  const form = useValidatedForm(vaultSetupSchema, {
+    newPassword: '',
+    confirmation: '',
+    isAcknowledged: false,
+  });
+  const createVault = useCreateVault();
+  const footer = (
+    <>
+      <Checkbox
+        control={form.control}
+        name="isAcknowledged"
+        label="I understand that if I lose it, I lose my cards"
+      />
+      <Button
+        label="Set encryption password"
+        isBusy={createVault.isPending}
+        onPress={() => form.submitTo(createVault)}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header onBack={null} action={secondaryAction} />} footer={footer}>
+      <Intro
+        title="Lock your cards"
+        message="This second password encrypts your cards on your phone, so not even we can read them."
+      />
+      <ErrorBanner error={createVault.error} />
+      <NewPasswordFields form={form} label="Encryption password" />
+      <Banner
+        tone="warning"
+        title="There is no recovery"
+        message="Nobody can reset this password. Write it down or keep it in a password manager."
+      />
+    </Screen>
+  );
+}
