@@ -1,0 +1,27 @@
+import { appState } from '../../src/platform/appState';
+import { openConnection } from '../../src/platform/database';
+import { preferences } from '../../src/platform/preferences';
+import { createFakeServices } from '../createFakeServices';
+import { connectivity } from './connectivity';
+import { crypto } from './crypto';
+import { fileStore } from './fileStore';
+import { imagePicker } from './imagePicker';
+import { TimePicker } from './TimePicker';
+
+export function createBrowserServices({ apiUrl }) {
+  return {
+    ...createFakeServices(window.localStorage),
+    apiUrl,
+    appState,
+    clock: { now: () => Date.now() },
+    connectivity,
+    crypto,
+    fetch: (request) => window.fetch(request),
+    fileStore,
+    imagePicker,
+    openConnection,
+    openWebSocket: (url) => new WebSocket(url),
+    preferences,
+    TimePicker,
+  };
+}

@@ -1,0 +1,5 @@
+export const DEMO_LOGIN = {
+  email: 'demo@example.com',
+  password: 'demo-account',
+  encryptionPassword: 'demo-encryption',
+};
