@@ -1,0 +1,32 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+function findChromium() {
+  const paths = ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
+    which.sync(name, { nothrow: true }),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? paths.find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
+  return executablePath;
+}
+
+module.exports = defineConfig({
+  globalSetup: './e2e/support/globalSetup.js',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // Phones do not hint fonts.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+  },
+  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' }],
+});

@@ -1,0 +1,3 @@
+import { disposeTestDevices } from '../devices';
+
+afterEach(disposeTestDevices);
