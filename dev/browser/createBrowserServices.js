@@ -4,8 +4,10 @@ import { preferences } from '../../src/platform/preferences';
 import { createFakeServices } from '../createFakeServices';
 import { connectivity } from './connectivity';
 import { crypto } from './crypto';
+import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { imagePicker } from './imagePicker';
+import { sharing } from './sharing';
 import { TimePicker } from './TimePicker';
 
 export function createBrowserServices({ apiUrl }) {
@@ -16,12 +18,14 @@ export function createBrowserServices({ apiUrl }) {
     clock: { now: () => Date.now() },
     connectivity,
     crypto,
+    documentPicker,
     fetch: (request) => window.fetch(request),
     fileStore,
     imagePicker,
     openConnection,
     openWebSocket: (url) => new WebSocket(url),
     preferences,
+    sharing,
     TimePicker,
   };
 }

@@ -4,6 +4,7 @@ import { biometrics } from './biometrics';
 import { connectivity } from './connectivity';
 import { crypto } from './crypto';
 import { openConnection } from './database';
+import { documentPicker } from './documentPicker';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
@@ -11,6 +12,7 @@ import { createNotifier } from './notifier';
 import { preferences } from './preferences';
 import { screenProtection } from './screenProtection';
 import { secureStore } from './secureStore';
+import { sharing } from './sharing';
 import { openSystemSettings } from './systemSettings';
 import { TimePicker } from './TimePicker';
 
@@ -24,6 +26,7 @@ export function createDeviceServices({ apiUrl }) {
     clock: { now: () => Date.now() },
     connectivity,
     crypto,
+    documentPicker,
     fetch: (request) => fetch(request),
     fileStore,
     haptics,
@@ -35,6 +38,7 @@ export function createDeviceServices({ apiUrl }) {
     preferences,
     screenProtection,
     secureStore,
+    sharing,
     TimePicker,
   };
 }

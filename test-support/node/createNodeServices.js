@@ -4,6 +4,7 @@ import { WebSocket } from 'ws';
 
 import { openNodeConnection } from './connection';
 import { nodeCrypto } from './crypto';
+import { createNodeDocumentPicker } from './documentPicker';
 import {
   createFakeAppState,
   createFakeClock,
@@ -13,6 +14,7 @@ import {
   createMemoryStorage,
 } from './fakes';
 import { createNodeFileStore } from './fileStore';
+import { createNodeSharing } from './sharing';
 import { createFakeServices } from '../../dev/createFakeServices';
 
 /**
@@ -28,6 +30,7 @@ export function createNodeServices({ apiUrl, directory }) {
     clock: createFakeClock(),
     connectivity,
     crypto: nodeCrypto,
+    documentPicker: createNodeDocumentPicker(),
     async fetch(request) {
       if (!connectivity.isOnline) throw new TypeError('The device is offline');
       return fetch(request);
@@ -38,5 +41,6 @@ export function createNodeServices({ apiUrl, directory }) {
     // Unlike a phone's WebSocket, `ws` throws an error event that has no listener.
     openWebSocket: (url) => new WebSocket(url).on('error', () => {}),
     preferences: createFakePreferences(),
+    sharing: createNodeSharing(directory),
   };
 }
