@@ -1,0 +1,22 @@
+/** The queries of review logs that export and import need. */
+
+export function listReviewLogsOfCards(database, cardIds) {
+  return database.queryRows(
+    `SELECT cardId, rating, reviewedAt, elapsedDays, scheduledDays, prevState
+     FROM json_each(?) AS ids CROSS JOIN review_logs ON deleted = 0 AND cardId = ids.value
+     ORDER BY reviewedAt`,
+    [JSON.stringify(cardIds)],
+  );
+}
+
+/** Returns `{id, reviewedAt, hasLiveCard}` for each log at one of `times`; those of deleted cards first. */
+export function listReviewLogsAtTimes(database, times) {
+  return database.queryRows(
+    `SELECT logs.id, reviewedAt,
+       EXISTS (SELECT 1 FROM cards WHERE cards.id = cardId AND cards.deleted = 0) AS hasLiveCard
+     FROM json_each(?) AS times CROSS JOIN review_logs AS logs
+       ON logs.deleted = 0 AND reviewedAt = times.value
+     ORDER BY hasLiveCard`,
+    [JSON.stringify(times)],
+  );
+}
