@@ -1,0 +1,39 @@
+import { usePreviewImport } from '../../hooks/useTransfer';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { passwordSchema } from '../../lib/account/schemas';
+import { Button, Header, PasswordField, Screen } from '../ui';
+import { FilePanel } from './FilePanel';
+import { TransferErrorBanner } from './TransferErrorBanner';
+import { TransferProgress } from './TransferProgress';
+
+export function ImportPassword({ file, onPickFile, onDecrypted }) {
+  const form = useValidatedForm(passwordSchema, { password: '' });
+  const previewImport = usePreviewImport(file.envelope);
+  const submitForm = () => form.submitTo(previewImport, onDecrypted);
+
+  if (previewImport.progress) return <TransferProgress title="Import" mutation={previewImport} />;
+  return (
+    <Screen
+      header={<Header title="Import" />}
+      footer={
+        <Button
+          label="Open file"
+          icon="unlock"
+          isBusy={previewImport.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FilePanel file={file} onPickFile={onPickFile} />
+      <TransferErrorBanner error={previewImport.error} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="File password"
+        hint="The one chosen for this file. For your own backup, try your encryption password from that time."
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+    </Screen>
+  );
+}
