@@ -5,6 +5,7 @@ const ESM_PACKAGES = 'htmlparser2|entities|domelementtype|domhandler|domutils|do
 
 const nodeProject = {
   displayName: 'node',
+  testEnvironment: './test-support/jest/TimeZoneEnvironment.js',
   roots: ['<rootDir>/src'],
   testMatch: ['<rootDir>/src/{api,db,lib}/**/*.test.js'],
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createNodeServices } from './node/createNodeServices';
+import { createFakeClock } from './node/fakes';
 import { signIn, signUp } from '../src/lib/account/authentication';
 import { createCardStore } from '../src/lib/cards/store';
 import { KEY_BYTES } from '../src/lib/crypto/keyDerivation';
@@ -14,6 +15,9 @@ import { createVault, downloadVault } from '../src/lib/vault/vaultSetup';
 
 export const ACCOUNT_PASSWORD = randomUUID();
 export const ENCRYPTION_PASSWORD = randomUUID();
+
+/** A Friday at noon, local time: far from the study day's rollover. */
+export const TEST_TIME = new Date(2027, 0, 8, 12).getTime();
 
 const openDevices = new Set();
 
@@ -70,9 +74,9 @@ export async function createLinkedDevice(otherDevice, serviceOverrides) {
   return device;
 }
 
-/** Returns a card store with a random key and no account, for tests that need no server. */
+/** Returns a card store at TEST_TIME with a random key, for tests that need no server. */
 export async function createTestStore(serviceOverrides) {
-  const device = await createTestDevice(serviceOverrides);
+  const device = await createTestDevice({ clock: createFakeClock(TEST_TIME), ...serviceOverrides });
   return createCardStore(device, device.crypto.getRandomBytes(KEY_BYTES));
 }
 
