@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { useRuntimeMutation, useStoreMutation } from './useLocalData';
+import { useDeduplicatedMutation, useRuntimeMutation } from './useLocalData';
 import { generateDraft, saveDraft } from '../lib/cards/drafts';
 
 /** The request is aborted by `cancelGeneration` and when the screen closes. */
@@ -21,5 +21,5 @@ export function useGenerateDraft() {
 }
 
 export function useSaveDraft(draft) {
-  return useStoreMutation((store, destination) => saveDraft(store, draft, destination));
+  return useDeduplicatedMutation((store, destination) => saveDraft(store, draft, destination));
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useDecks } from './useDecks';
-import { useStoreMutation } from './useLocalData';
+import { useDeduplicatedMutation } from './useLocalData';
 import { useRuntime } from './useRuntime';
 import { useIsOnline } from './useSync';
 import { useDebouncedValue } from './useTimers';
@@ -34,5 +34,5 @@ export function useImportedLibraryIds() {
 }
 
 export function useImportLibraryDeck() {
-  return useStoreMutation(importLibraryDeck);
+  return useDeduplicatedMutation(importLibraryDeck);
 }

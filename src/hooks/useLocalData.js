@@ -1,7 +1,7 @@
 /** The React Query hooks on which all other data hooks are built. */
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useCardStore, useRuntime } from './useRuntime';
 import { combineCleanups, subscribeToEvent } from '../lib/events';
@@ -9,22 +9,34 @@ import { combineCleanups, subscribeToEvent } from '../lib/events';
 /** Query options for results that change with time alone, because cards fall due. */
 export const TIME_DEPENDENT = { refetchInterval: 30_000 };
 
-/** A covered screen does not refetch, so a rating never pays for the screens beneath Study. */
-export function useLocalQueryOptions(key) {
-  return { queryKey: ['local', ...key], subscribed: useIsFocused() };
+/**
+ * A covered screen does not refetch, so a rating never pays for the screens beneath Study. It keeps
+ * its data, and with it a list's scroll position.
+ */
+export function useLocalQueryOptions(key, { enabled = true, ...options } = {}) {
+  return { ...options, queryKey: ['local', ...key], enabled: useIsFocused() && enabled };
 }
 
 /** Queries the card store with `readData(store)`, and again after every change. */
 export function useLocalQuery(key, readData, options) {
   const store = useCardStore();
-  return useQuery({ ...useLocalQueryOptions(key), queryFn: () => readData(store), ...options });
+  return useQuery({ ...useLocalQueryOptions(key, options), queryFn: () => readData(store) });
+}
+
+async function invalidateLocalQueries(queryClient) {
+  // Invalidation alone does not restart a first fetch, which may have read before the change.
+  await queryClient.cancelQueries({
+    queryKey: ['local'],
+    predicate: (query) => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey: ['local'] });
 }
 
 export function useLocalQueryInvalidation() {
   const { appState, events } = useRuntime();
   const queryClient = useQueryClient();
   useEffect(() => {
-    const invalidateQueries = () => queryClient.invalidateQueries({ queryKey: ['local'] });
+    const invalidateQueries = () => invalidateLocalQueries(queryClient);
     return combineCleanups([
       subscribeToEvent(events, 'localChange', invalidateQueries),
       subscribeToEvent(events, 'remoteChange', invalidateQueries),
@@ -37,6 +49,17 @@ export function useLocalQueryInvalidation() {
 export function useStoreMutation(operation, options) {
   const store = useCardStore();
   return useMutation({ mutationFn: (variables) => operation(store, variables), ...options });
+}
+
+/** A store mutation for inserts: the second call of a double tap shares the first one's result. */
+export function useDeduplicatedMutation(operation) {
+  const pendingResultRef = useRef(null);
+  return useStoreMutation((store, variables) => {
+    pendingResultRef.current ??= operation(store, variables).finally(() => {
+      pendingResultRef.current = null;
+    });
+    return pendingResultRef.current;
+  });
 }
 
 /** A mutation that calls `operation(runtime, variables)`. */
