@@ -4,7 +4,7 @@ import { CARDS, SCHEDULE_FIELDS } from './tables';
 const UPDATE_SCHEDULE = `
   UPDATE cards SET ${SCHEDULE_FIELDS.map((field) => `${field} = ?`).join()},
     scheduleUpdatedAt = max(?, scheduleUpdatedAt + 1)
-  WHERE id = ?`;
+  WHERE id = ? RETURNING id, deleted`;
 
 /** Returns the row even if it is a tombstone. */
 export function getCardRow(database, id) {
@@ -20,15 +20,20 @@ export function listCardRows(database, deckId, { after, limit }) {
   );
 }
 
+/** Returns the `createdAt` of a deck's last live card, or 0 if it has none. */
+export async function getLastCreatedAt(database, deckId) {
+  const row = await database.queryRow(
+    'SELECT max(createdAt) AS createdAt FROM cards WHERE deleted = 0 AND deckId = ?',
+    [deckId],
+  );
+  return row.createdAt ?? 0;
+}
+
 /** Stores and queues a schedule, stamped with max(minUpdatedAt, the previous stamp + 1). */
 export async function saveSchedule(transaction, id, schedule, minUpdatedAt) {
   const values = SCHEDULE_FIELDS.map((field) => schedule[field]);
-  const { changes } = await transaction.runStatement(UPDATE_SCHEDULE, [
-    ...values,
-    minUpdatedAt,
-    id,
-  ]);
-  if (changes > 0) await enqueueRows(transaction, CARDS.entity, [{ id }]);
+  const rows = await transaction.queryRows(UPDATE_SCHEDULE, [...values, minUpdatedAt, id]);
+  await enqueueRows(transaction, CARDS.entity, rows);
 }
 
 export function listMostLapsedCardRows(database, limit) {

@@ -4,6 +4,7 @@ import { chunk } from 'es-toolkit';
 import { clearEncryptedFields, encryptRow } from './rowEncryption';
 import { cardSchema } from './schemas';
 import { getNextTimestamp } from './store';
+import { getLastCreatedAt } from '../../db/cards';
 import { saveLocalRows } from '../../db/syncedRows';
 import { CARDS } from '../../db/tables';
 import { createNewSchedule } from '../scheduling/scheduler';
@@ -13,12 +14,14 @@ export const CARD_BATCH_SIZE = 250;
 
 /**
  * Adds cards to a deck and returns their ids. Each card's `createdAt` is `firstCreatedAt` plus its
- * index, which keeps the source order on every device.
+ * index, which keeps the source order on every device. By default they follow the deck's last card.
  *
  * @param {{front: string, back: string, notes?: string, imageId?: string, schedule?: object}[]} cards
  */
 export async function insertCards(store, transaction, { deckId, cards, firstCreatedAt }) {
   const now = store.clock.now();
+  const baseCreatedAt =
+    firstCreatedAt ?? getNextTimestamp(store, await getLastCreatedAt(transaction, deckId));
   const ids = [];
   for (const batch of chunk(cards, CARD_BATCH_SIZE)) {
     const rows = batch.map((card, index) =>
@@ -26,7 +29,7 @@ export async function insertCards(store, transaction, { deckId, cards, firstCrea
         id: store.crypto.generateUuid(),
         deckId,
         imageId: card.imageId,
-        createdAt: (firstCreatedAt ?? now) + ids.length + index,
+        createdAt: baseCreatedAt + ids.length + index,
         updatedAt: now,
         scheduleUpdatedAt: now,
         deleted: false,

@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit';
+
 import { CARD_BATCH_SIZE, insertCards, tombstoneCards } from './cardBatches';
 import { attachImage } from './images';
 import { decryptRow, encryptRow } from './rowEncryption';
@@ -61,16 +63,30 @@ export function createCard(store, deckId, { image, ...fields }) {
 }
 
 /**
- * Replaces the content of `card` and keeps its stored schedule. An edit of a card that another
- * device has deleted restores the card. See attachImage for `image`.
+ * Applies the fields of `content` that differ from `originalCard` to `storedCard`, so that an edit
+ * that was pulled while the editor was open survives in the other fields.
+ */
+function mergeContent(storedCard, originalCard, content) {
+  if (storedCard.deleted || storedCard.isUnreadable) return { ...storedCard, ...content };
+  const changes = pickBy(content, (value, field) => (value || null) !== originalCard[field]);
+  return { ...storedCard, ...changes };
+}
+
+/**
+ * Saves an edit of `card`, the version that the editor opened, and keeps the stored schedule. An
+ * edit of a card that another device has deleted restores the card. See attachImage for `image`.
  */
 export function updateCard(store, card, { image, ...fields }) {
   return commitCardChange(store, async (transaction) => {
     const { front, back, notes } = cardSchema.parse(fields);
-    const storedRow = (await getCardRow(transaction, card.id)) ?? card;
     const imageId = await attachImage(store, transaction, image);
-    const updatedAt = getNextTimestamp(store, storedRow.updatedAt);
-    const updatedCard = { ...storedRow, front, back, notes, imageId, updatedAt, deleted: false };
+    const storedRow = await getCardRow(transaction, card.id);
+    const storedCard = storedRow ? decryptRow(store, 'card', storedRow) : card;
+    const updatedCard = {
+      ...mergeContent(storedCard, card, { front, back, notes, imageId }),
+      updatedAt: getNextTimestamp(store, storedCard.updatedAt),
+      deleted: false,
+    };
     await saveLocalRows(transaction, CARDS, [encryptRow(store, 'card', updatedCard)]);
   });
 }

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { countCharacters, fitsLength } from '../text';
 import { addCards } from './cards';
 import { createDeck } from './decks';
+import { cardSchema } from './schemas';
 
 const MIN_TOPIC_LENGTH = 10;
 export const MAX_TOPIC_LENGTH = 500;
@@ -29,13 +30,18 @@ export const generationSchema = z.object({
   count: z.int().min(CARD_COUNT_RANGE.min).max(CARD_COUNT_RANGE.max),
 });
 
-/** @returns {Promise<Draft>} */
+/**
+ * Drops the cards that could not be saved, such as those with an empty front or back.
+ *
+ * @returns {Promise<Draft>}
+ */
 export async function generateDraft(api, { topic, count }) {
-  const { cards } = await api.generateCards({ topic, count });
-  return {
-    topic,
-    cards: cards.map(({ front, back, notes }, key) => ({ key, front, back, notes, checked: true })),
-  };
+  const response = await api.generateCards({ topic, count });
+  const cards = response.cards
+    .filter((card) => cardSchema.safeParse(card).success)
+    .map(({ front, back, notes }, key) => ({ key, front, back, notes, checked: true }));
+  if (cards.length === 0) throw new Error('The generation response has no valid card');
+  return { topic, cards };
 }
 
 export function listCheckedCards(draft) {
