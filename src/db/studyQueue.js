@@ -4,6 +4,7 @@
 export const IS_SCHEDULED = "cards.deleted = 0 AND state != 'new'";
 
 const IS_NEW = "deleted = 0 AND state = 'new'";
+const IS_LEARNING = "deleted = 0 AND state IN ('learning', 'relearning')";
 
 function buildDeckFilter(deckId) {
   return deckId ? { sql: 'AND deckId = ?', params: [deckId] } : { sql: '', params: [] };
@@ -28,13 +29,14 @@ export function findNewCardRow(database, deckId) {
 }
 
 /** Returns a card in learning that is due by `dueBy`; `lastCardId` only if there is no other. */
-export function findLearningCardRow(database, deckId, { dueBy, lastCardId }) {
+export async function findLearningCardRow(database, deckId, { dueBy, lastCardId }) {
   const filter = buildDeckFilter(deckId);
-  return database.queryRow(
-    `SELECT * FROM cards WHERE ${IS_SCHEDULED} ${filter.sql} AND due <= ? AND state != 'review'
-     ORDER BY id IS ?, due LIMIT 1`,
-    [...filter.params, dueBy, lastCardId],
+  const rows = await database.queryRows(
+    `SELECT * FROM cards INDEXED BY cards_learning
+     WHERE ${IS_LEARNING} ${filter.sql} AND due <= ? ORDER BY due LIMIT 2`,
+    [...filter.params, dueBy],
   );
+  return rows.find((row) => row.id !== lastCardId) ?? rows[0] ?? null;
 }
 
 /** Counts the cards that are due at `dueBy` but were not yet due at `dueAfter`. */
@@ -51,8 +53,8 @@ export async function countDueCards(database, deckId, { dueAfter = -1, dueBy }) 
 export async function countLearningCards(database, deckId, { dueAfter, dueBy }) {
   const filter = buildDeckFilter(deckId);
   const row = await database.queryRow(
-    `SELECT count(*) AS cardCount FROM cards
-     WHERE ${IS_SCHEDULED} ${filter.sql} AND due > ? AND due <= ? AND state != 'review'`,
+    `SELECT count(*) AS cardCount FROM cards INDEXED BY cards_learning
+     WHERE ${IS_LEARNING} ${filter.sql} AND due > ? AND due <= ?`,
     [...filter.params, dueAfter, dueBy],
   );
   return row.cardCount;

@@ -36,6 +36,8 @@ export const INITIAL_SCHEMA = `
   CREATE INDEX cards_new_by_deck ON cards (deckId, createdAt) WHERE deleted = 0 AND state = 'new';
   CREATE INDEX cards_due ON cards (due) WHERE deleted = 0 AND state != 'new';
   CREATE INDEX cards_due_by_deck ON cards (deckId, due) WHERE deleted = 0 AND state != 'new';
+  CREATE INDEX cards_learning ON cards (due)
+    WHERE deleted = 0 AND state IN ('learning', 'relearning');
   CREATE INDEX cards_lapsed ON cards (lapses) WHERE deleted = 0 AND lapses > 0;
   CREATE INDEX cards_by_image ON cards (imageId) WHERE imageId IS NOT NULL;
   CREATE INDEX cards_tombstones ON cards (updatedAt) WHERE deleted = 1;

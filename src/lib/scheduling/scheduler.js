@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { memoize } from 'es-toolkit';
+import { clamp, memoize } from 'es-toolkit';
 import {
   dateChrono,
   defineChrono,
@@ -11,7 +11,7 @@ import {
   schedulerScheduledDaysMiddleware,
   schedulerStatsMiddleware,
 } from 'ts-fsrs';
-import { FSRS4Model } from 'ts-fsrs/models/fsrs-4';
+import { FSRS4_MODEL_BOUNDS, FSRS4Model } from 'ts-fsrs/models/fsrs-4';
 
 import { countStudyDaysBetween, getStudyDayStart } from './studyDay';
 
@@ -24,7 +24,7 @@ export const CARD_STATES = ['new', 'learning', 'review', 'relearning'];
 export const MAX_INTERVAL_DAYS = 36_500;
 
 // The published FSRS-4 defaults. The preset in ts-fsrs has different initial stabilities.
-const WEIGHTS = [
+export const WEIGHTS = [
   0.4, 0.6, 2.4, 5.8, 4.93, 0.94, 0.86, 0.01, 1.49, 0.14, 0.94, 2.18, 0.05, 0.34, 1.26, 0.29, 2.61,
 ];
 
@@ -85,24 +85,22 @@ export function createNewSchedule(now) {
   };
 }
 
-function convertToFsrsCard({
-  state,
-  stability,
-  difficulty,
-  due,
-  lastReview,
-  reps,
-  lapses,
-  learningStep,
-}) {
+// ts-fsrs throws outside these bounds, and a schedule can come from a file or the server.
+function clampMemoryState({ state, stability, difficulty }) {
+  if (state === 'new') return { stability: 0, difficulty: 0 };
+  const { sMin, sMax, dMin, dMax } = FSRS4_MODEL_BOUNDS;
+  return { stability: clamp(stability, sMin, sMax), difficulty: clamp(difficulty, dMin, dMax) };
+}
+
+function convertToFsrsCard(schedule) {
+  const { state, due, lastReview, reps, lapses, learningStep } = schedule;
   return {
+    ...clampMemoryState(schedule),
     state: CARD_STATES.indexOf(state),
     scheduleStatus: state === 'relearning' ? 'learning' : state,
     dueAt: new Date(due),
     lastReviewAt: lastReview === null ? null : new Date(lastReview),
     scheduledDays: 0,
-    stability,
-    difficulty,
     reps,
     lapses,
     learningStep,
