@@ -1,0 +1,25 @@
+const { cp } = require('node:fs/promises');
+const path = require('node:path');
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+
+const RULES_NAME = 'data_extraction_rules';
+
+function referenceRules(config) {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
+  application.$['android:dataExtractionRules'] = `@xml/${RULES_NAME}`;
+  return config;
+}
+
+async function copyRules(config) {
+  const { projectRoot } = config.modRequest;
+  const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
+  const fileName = `${RULES_NAME}.xml`;
+  await cp(path.join(__dirname, fileName), path.join(resourceDirectory, 'xml', fileName));
+  return config;
+}
+
+/** From Android 12, `allowBackup: false` no longer stops a device-to-device transfer. */
+module.exports = function withoutAndroidBackup(config) {
+  return withDangerousMod(withAndroidManifest(config, referenceRules), ['android', copyRules]);
+};
