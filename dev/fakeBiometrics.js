@@ -5,16 +5,19 @@ export function createFakeBiometrics(storage) {
   const biometrics = {
     kind: 'fingerprint',
     isPromptCancelled: false,
+    promptError: null,
     promptCount: 0,
 
     getKind: async () => biometrics.kind,
     async storeKey(key) {
+      if (biometrics.promptError) throw biometrics.promptError;
       if (biometrics.isPromptCancelled) return false;
       storage.setItem(KEY_NAME, key);
       return true;
     },
     async readKey() {
       biometrics.promptCount += 1;
+      if (biometrics.promptError) throw biometrics.promptError;
       const isCancelled = biometrics.isPromptCancelled;
       return { key: isCancelled ? null : storage.getItem(KEY_NAME), isCancelled };
     },

@@ -5,9 +5,11 @@ export function createFakeNotifier() {
     scheduledReminders: [],
     permission: 'undetermined',
     permissionResponse: 'granted',
+    promptCount: 0,
 
     getPermission: async () => notifier.permission,
     async requestPermission() {
+      notifier.promptCount += 1;
       notifier.permission = notifier.permissionResponse;
     },
     async schedule(time, count) {

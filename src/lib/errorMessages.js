@@ -1,4 +1,5 @@
 import { ApiError, NetworkError } from '../api/errors';
+import { BiometricError } from './vault/biometricUnlock';
 import { LockoutError, WrongPasswordError } from './vault/encryptionPassword';
 
 const MESSAGES_BY_STATUS = {
@@ -27,6 +28,9 @@ export function describeError(error, messagesByStatus) {
   }
   if (error instanceof LockoutError) {
     return { title: 'Too many attempts', message: 'Wait 30 seconds, then try again.' };
+  }
+  if (error instanceof BiometricError) {
+    return { title: "Couldn't confirm it's you", message: 'Try again, or use your password.' };
   }
   if (DISK_FULL_PATTERN.test(error.message)) {
     return { title: 'Your phone is out of storage', message: 'Free up some space and try again.' };

@@ -1,6 +1,8 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
+import { logError } from '../lib/logging';
+
 const TASK_NAME = 'refresh-reminders';
 const MINIMUM_INTERVAL_MINUTES = 6 * 60;
 
@@ -8,8 +10,13 @@ export const backgroundTask = {
   /** Must be called while the bundle loads, outside any component. */
   define(operation) {
     TaskManager.defineTask(TASK_NAME, async () => {
-      await operation();
-      return BackgroundTask.BackgroundTaskResult.Success;
+      try {
+        await operation();
+        return BackgroundTask.BackgroundTaskResult.Success;
+      } catch (error) {
+        logError(error);
+        return BackgroundTask.BackgroundTaskResult.Failed;
+      }
     });
   },
 

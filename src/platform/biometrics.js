@@ -6,7 +6,6 @@ const KEY_NAME = 'masterKey';
 
 // The secure store shows the prompt itself, so an unlock needs exactly one.
 const OPTIONS = {
-  // Android cannot use one keystore alias both with and without authentication.
   keychainService: 'biometric-unlock',
   keychainAccessible: SecureStore.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
   requireAuthentication: true,
@@ -30,6 +29,8 @@ export const biometrics = {
 
   /** Returns false if the prompt is cancelled. */
   async storeKey(key) {
+    // iOS would update an existing entry in place, still bound to the biometrics enrolled earlier.
+    await biometrics.deleteKey();
     try {
       await SecureStore.setItemAsync(KEY_NAME, key, OPTIONS);
       return true;
@@ -39,12 +40,16 @@ export const biometrics = {
     }
   },
 
-  /** `key` is null if it is unreadable, as it is after a change to the enrolled biometrics. */
+  /**
+   * `key` is null after a change to the enrolled biometrics. Rejects if the prompt fails, as after a
+   * lockout or a failed match; the entry is then still valid.
+   */
   async readKey() {
     try {
       return { key: await SecureStore.getItemAsync(KEY_NAME, OPTIONS), isCancelled: false };
     } catch (error) {
-      return { key: null, isCancelled: isCancellation(error) };
+      if (isCancellation(error)) return { key: null, isCancelled: true };
+      throw error;
     }
   },
 

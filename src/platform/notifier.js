@@ -1,12 +1,20 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { preferences } from './preferences';
 import { formatCount } from '../lib/text';
 
 const CHANNEL_ID = 'daily-reminder';
+const PROMPTED_FLAG_NAME = 'notificationPermissionRequested';
 
-function convertPermission({ granted, status }) {
-  return granted ? 'granted' : status;
+/** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
+async function getPermission() {
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 and later report this both before the first prompt and after one refusal.
+  if (status === 'denied' && canAskAgain) {
+    return (await preferences.getFlag(PROMPTED_FLAG_NAME)) ? 'denied' : 'undetermined';
+  }
+  return status;
 }
 
 async function createChannel() {
@@ -29,20 +37,24 @@ export function createNotifier() {
   });
 
   return {
-    /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
-    getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
+    getPermission,
 
     async requestPermission() {
       // Android 13 shows the prompt only after a channel exists.
       await createChannel();
       await Notifications.requestPermissionsAsync();
+      await preferences.setFlag(PROMPTED_FLAG_NAME, true);
     },
 
     /** Schedules one notification at `time`, in epoch milliseconds. */
     async schedule(time, count) {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
-        content: { title: 'Time to review', body: `${formatCount(count, 'card')} due` },
+        content: {
+          title: 'Time to review',
+          body: `${formatCount(count, 'card')} due`,
+          sound: true,
+        },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: time,

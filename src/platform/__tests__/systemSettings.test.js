@@ -1,0 +1,9 @@
+import { Linking } from 'react-native';
+
+import { openSystemSettings } from '../systemSettings';
+
+test("opens the app's page in the system settings", async () => {
+  await openSystemSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
