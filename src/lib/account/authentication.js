@@ -20,7 +20,8 @@ async function startSession({ database, secureStore, session }, { account, token
     throw new AccountMismatchError({ account, token });
   }
   await commitDeviceState(database, 'account', account);
-  await secureStore.writeToken(token);
+  // With a failing secure store the session lasts until the app closes, and the cards stay usable.
+  await secureStore.writeToken(token).catch(logError);
   session.dispatch({ type: 'signedIn', account, token });
 }
 

@@ -9,6 +9,7 @@ export async function clearPlatformData(runtime) {
     runtime.biometrics.deleteKey(),
     runtime.preferences.clearFlags(),
     runtime.fileStore.deleteAllImages(),
+    runtime.fileStore.deleteTemporaryFiles(),
     refreshReminders(runtime),
   ];
   await Promise.all(steps.map((step) => step.catch(logError)));

@@ -20,6 +20,7 @@ export function reduceSession(state, action) {
     case 'vaultDownloaded':
       return { ...state, hasVault: true };
     case 'vaultCreated':
+      if (!state.token) return { ...state, hasVault: true };
       return { ...state, hasVault: true, store: action.store, isVaultNew: true };
     case 'biometricOfferClosed':
       return { ...state, isVaultNew: false };

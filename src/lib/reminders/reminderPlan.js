@@ -1,4 +1,3 @@
-import { getSettings } from '../../db/settings';
 import { countDueCards } from '../../db/studyQueue';
 
 const PLANNED_DAY_COUNT = 30;
@@ -20,10 +19,7 @@ export function getDeliveryTime(reminderTime, now, dayOffset = 0) {
  * Returns `{time, count}` for each of the next 30 reminder times at which cards are due. The counts
  * assume no further study, so they stay correct if the app never runs again.
  */
-export async function planReminders(database, now) {
-  const { reminderEnabled, reminderTime } = await getSettings(database);
-  if (!reminderEnabled) return [];
-
+export async function planReminders(database, reminderTime, now) {
   const firstDayOffset = getDeliveryTime(reminderTime, now) > now ? 0 : 1;
   const reminders = [];
   let count = 0;

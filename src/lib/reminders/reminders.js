@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { debounce } from 'es-toolkit';
 
 import { openDatabase } from '../../db/database';
+import { getSettings } from '../../db/settings';
 import { combineCleanups, subscribeToEvent } from '../events';
 import { logError } from '../logging';
 import { planReminders } from './reminderPlan';
@@ -14,11 +15,14 @@ const refreshMutex = new Mutex();
 /** Replaces all scheduled notifications with the current plan. */
 export function refreshReminders({ database, notifier, backgroundTask, clock }) {
   return refreshMutex.runExclusive(async () => {
-    const isPermitted = (await notifier.getPermission()) === 'granted';
-    const reminders = isPermitted ? await planReminders(database, clock.now()) : [];
+    const { reminderEnabled, reminderTime } = await getSettings(database);
+    const isActive = reminderEnabled && (await notifier.getPermission()) === 'granted';
+    const reminders = isActive ? await planReminders(database, reminderTime, clock.now()) : [];
     await notifier.cancel();
-    for (const { time, count } of reminders) await notifier.schedule(time, count);
-    await backgroundTask.setEnabled(reminders.length > 0);
+    // iOS rejects a time that has passed since the plan, which must not drop the later reminders.
+    for (const { time, count } of reminders) await notifier.schedule(time, count).catch(logError);
+    // Also with an empty plan: the task reaches the cards that fall due after the planned days.
+    await backgroundTask.setEnabled(isActive);
   });
 }
 

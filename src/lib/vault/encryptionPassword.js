@@ -1,7 +1,7 @@
 import { clearLockout, getBlockedUntil, recordWrongPassword } from './lockout';
 import { buildVault, isKeyOfVault, unwrapMasterKey } from './vaultFormat';
 import { adoptNewerVault, downloadNewerVault } from './vaultUpdates';
-import { hasStatus, ignoreRequestError } from '../../api/errors';
+import { ignoreRequestError, isRequestError } from '../../api/errors';
 import { commitDeviceState, readDeviceState } from '../../db/deviceState';
 
 // Short, because every mistyped password waits for this request.
@@ -51,8 +51,7 @@ export async function verifyEncryptionPassword(runtime, password) {
   return masterKey;
 }
 
-/** Wraps the same master key under `newPassword`. Rejects with a 409 after a concurrent change. */
-export async function changeEncryptionPassword(runtime, { currentPassword, newPassword }) {
+async function replaceVault(runtime, { currentPassword, newPassword }) {
   const { api, database, crypto } = runtime;
   const masterKey = await verifyEncryptionPassword(runtime, currentPassword);
   const { version } = await readDeviceState(database, 'vault');
@@ -61,15 +60,19 @@ export async function changeEncryptionPassword(runtime, { currentPassword, newPa
     password: newPassword,
     version: version + 1,
   });
+  await api.replaceVault(vault);
+  await commitDeviceState(database, 'vault', vault);
+}
+
+/** Wraps the same master key under `newPassword`. Rejects with a 409 after a concurrent change. */
+export async function changeEncryptionPassword(runtime, { currentPassword, newPassword }) {
   try {
-    await api.replaceVault(vault);
-    await commitDeviceState(database, 'vault', vault);
+    await replaceVault(runtime, { currentPassword, newPassword });
   } catch (error) {
-    if (!hasStatus(error, 409)) throw error;
-    await downloadNewerVault(runtime);
-    await adoptNewerVault(runtime, masterKey);
-    // The conflicting vault can be this device's earlier attempt, whose response was lost.
-    const currentVault = await readDeviceState(database, 'vault');
-    if (!(await unwrapMasterKey(crypto, currentVault, newPassword))) throw error;
+    if (!isRequestError(error) && !(error instanceof WrongPasswordError)) throw error;
+    // The server may have stored this attempt or an earlier one, whose response was lost. Reporting
+    // a failure then would make the learner keep a password that no longer works.
+    if (!(await findMasterKey(runtime, newPassword))) throw error;
+    await clearLockout(runtime);
   }
 }

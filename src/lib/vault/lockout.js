@@ -1,4 +1,5 @@
-import { commitDeviceState, readDeviceState } from '../../db/deviceState';
+import { commitDeviceState, readDeviceState, writeDeviceState } from '../../db/deviceState';
+import { logError } from '../logging';
 
 const MAX_FAILED_ATTEMPTS = 5;
 const LOCKOUT_MS = 30_000;
@@ -19,14 +20,17 @@ export async function getBlockedUntil({ database, clock }) {
   return blockedUntil;
 }
 
-export async function recordWrongPassword({ database, clock }) {
-  const failedAttemptCount = (await readLockout(database)).failedAttemptCount + 1;
-  const blockedUntil = failedAttemptCount >= MAX_FAILED_ATTEMPTS ? clock.now() + LOCKOUT_MS : 0;
-  await commitDeviceState(database, 'lockout', { failedAttemptCount, blockedUntil });
+export function recordWrongPassword({ database, clock }) {
+  return database.runTransaction(async (transaction) => {
+    const failedAttemptCount = (await readLockout(transaction)).failedAttemptCount + 1;
+    const blockedUntil = failedAttemptCount >= MAX_FAILED_ATTEMPTS ? clock.now() + LOCKOUT_MS : 0;
+    await writeDeviceState(transaction, 'lockout', { failedAttemptCount, blockedUntil });
+  });
 }
 
 export async function clearLockout({ database }) {
-  // Writes only when needed, so that a full disk does not prevent unlocking.
-  if (await readDeviceState(database, 'lockout'))
-    await commitDeviceState(database, 'lockout', null);
+  // A full disk must not prevent unlocking.
+  if (await readDeviceState(database, 'lockout')) {
+    await commitDeviceState(database, 'lockout', null).catch(logError);
+  }
 }

@@ -23,8 +23,8 @@ export function registerForm(store, readInput) {
 /** Reads the most recently opened form synchronously, so that it may unmount right afterwards. */
 export async function persistUnsavedInput({ formReaders, cipher, database }) {
   const input = [...formReaders].at(-1)?.();
-  if (!input) return;
-  const ciphertext = cipher.encryptText(JSON.stringify(input), ASSOCIATED_DATA);
+  // Null replaces input that was stored earlier and has been saved since.
+  const ciphertext = input ? cipher.encryptText(JSON.stringify(input), ASSOCIATED_DATA) : null;
   await commitDeviceState(database, 'unsavedInput', ciphertext);
 }
 
