@@ -32,6 +32,20 @@ export async function listMissingImageIds(database) {
   return rows.map((row) => row.imageId);
 }
 
+export async function isImageReferenced(database, id) {
+  return (await database.queryRow('SELECT 1 FROM cards WHERE imageId = ? LIMIT 1', [id])) !== null;
+}
+
+/** Dequeues the images that no card references, if rejected or attempted `minAttemptCount` times. */
+export function dequeueFailedUnreferencedImages(transaction, minAttemptCount) {
+  return transaction.runStatement(
+    `DELETE FROM sync_queue
+     WHERE entity = ? AND (lastError IS NOT NULL OR attempts >= ?)
+       AND NOT EXISTS (SELECT 1 FROM cards WHERE imageId = entityId)`,
+    [CARD_IMAGES.entity, minAttemptCount],
+  );
+}
+
 /** Keeps queued images, because another device's version of a card may reference them. */
 export function deleteUnreferencedImageRows(transaction) {
   return transaction.runStatement(

@@ -1,4 +1,5 @@
 const MATCHES_JSON_IDS = 'id IN (SELECT value FROM json_each(?))';
+const NO_LIMIT = -1;
 
 /** Returns an SQL condition that holds for the rows of `table` that have a queue item. */
 export function buildIsQueuedCondition({ name, entity }) {
@@ -34,7 +35,7 @@ export async function listQueuedIds(database, entity, entityIds) {
 }
 
 /** Returns the current rows of the oldest items that were not rejected, each with its `itemId`. */
-export function listPendingRows(database, { name, entity }, op, limit) {
+export function listPendingRows(database, { name, entity }, op, limit = NO_LIMIT) {
   return database.queryRows(
     `SELECT sync_queue.id AS itemId, ${name}.*
      FROM sync_queue CROSS JOIN ${name} ON ${name}.id = entityId
@@ -50,7 +51,7 @@ export function deleteQueueItems(transaction, itemIds) {
   ]);
 }
 
-export function recordFailedAttempt(transaction, itemIds) {
+export function incrementAttempts(transaction, itemIds) {
   return transaction.runStatement(
     `UPDATE sync_queue SET attempts = attempts + 1 WHERE ${MATCHES_JSON_IDS}`,
     [JSON.stringify(itemIds)],

@@ -3,7 +3,6 @@ import { listMissingDecks } from '../../db/decks';
 import { saveLocalRows } from '../../db/syncedRows';
 import { DECKS } from '../../db/tables';
 import { encryptRow } from '../cards/rowEncryption';
-import { getNextTimestamp } from '../cards/store';
 
 const RECOVERED_DECK_NAME = 'Recovered cards';
 
@@ -18,7 +17,8 @@ export async function recoverDecks(store, transaction) {
       id,
       name: RECOVERED_DECK_NAME,
       createdAt: store.clock.now(),
-      updatedAt: getNextTimestamp(store, updatedAt),
+      // Wins over the tombstone, but not over a real name that another device has yet to push.
+      updatedAt: updatedAt + 1,
       deleted: false,
     }),
   );
@@ -29,9 +29,10 @@ export async function recoverDecks(store, transaction) {
 /** The deck's name needs the master key, so a locked device recovers decks at its next unlock. */
 export async function recoverDecksIfUnlocked({ session, database, events }) {
   const { store } = session.getState();
-  if (!store) return;
+  if (!store) return false;
   const hasRecovered = await database.runTransaction((transaction) =>
     recoverDecks(store, transaction),
   );
   if (hasRecovered) events.emit('localChange', 'content');
+  return hasRecovered;
 }

@@ -1,35 +1,35 @@
+import { recordFailedAttempt } from './attempts';
 import { buildPushRequest, findRejectedItems, readPushBatch } from './pushBatch';
 import { readSyncState, updateSyncState } from './syncState';
 import { hasStatus } from '../../api/errors';
-import { deleteQueueItems, recordFailedAttempt, rejectQueueItem } from '../../db/syncQueue';
+import { deleteQueueItems, rejectQueueItem } from '../../db/syncQueue';
 
 function listItemIds(batch) {
   return batch.map((entry) => entry.itemId);
 }
 
 /** Excludes the rows that a 422 names from later batches. Rethrows any other error. */
-async function handlePushError(database, batch, error) {
+async function handlePushError(runtime, batch, error) {
   const rejectedItems = hasStatus(error, 422) ? findRejectedItems(batch, error.detail) : [];
   if (rejectedItems.length === 0) {
-    await database.runTransaction((transaction) =>
-      recordFailedAttempt(transaction, listItemIds(batch)),
-    );
+    await recordFailedAttempt(runtime, listItemIds(batch));
     throw error;
   }
-  await database.runTransaction(async (transaction) => {
+  await runtime.database.runTransaction(async (transaction) => {
     for (const { itemId, message } of rejectedItems)
       await rejectQueueItem(transaction, itemId, message);
   });
 }
 
 /** Returns whether the server fast-forwarded the cursor. */
-async function pushBatch({ api, database }, batch) {
+async function pushBatch(runtime, batch) {
+  const { api, database } = runtime;
   const { cursor: since } = await readSyncState(database);
   let cursor;
   try {
     ({ cursor } = await api.pushChanges(buildPushRequest(batch, since)));
   } catch (error) {
-    await handlePushError(database, batch, error);
+    await handlePushError(runtime, batch, error);
     return false;
   }
   await database.runTransaction(async (transaction) => {

@@ -44,6 +44,10 @@ export async function readPushBatch(transaction) {
   return batch;
 }
 
+export async function hasPendingRows(database) {
+  return (await database.runTransaction(readPushBatch)).length > 0;
+}
+
 function selectEntries(batch, field) {
   return batch.filter((entry) => entry.field === field);
 }

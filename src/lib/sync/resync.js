@@ -32,6 +32,8 @@ export async function startReupload(transaction, page) {
 
 /** Returns whether the server purged tombstones that this device had not pulled yet. */
 export function hasMissedTombstones(syncState, page) {
+  // Before its first pull, a device holds no row that the server could have purged.
+  if (syncState.syncEpoch === null) return false;
   return page.purgeCursor !== syncState.purgeCursor && page.purgeCursor > syncState.cursor;
 }
 

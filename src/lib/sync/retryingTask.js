@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
@@ -10,6 +12,7 @@ export function getRetryDelayMs(failureCount) {
  * `onStatusChange` receives `{isRunning, failureCount, error}`.
  */
 export function createRetryingTask({ operation, canRun, onStatusChange }) {
+  const requestMutex = new Mutex();
   let status = { isRunning: false, failureCount: 0, error: null };
   let isRequested = false;
   let completion = Promise.resolve();
@@ -51,8 +54,12 @@ export function createRetryingTask({ operation, canRun, onStatusChange }) {
     return completion;
   }
 
-  function runUnlessBackingOff() {
-    if (retryTimer === null) runNow();
+  /** Waits for earlier runs, because they can start a backoff or make `isNeeded()` false. */
+  function runUnlessBackingOff(isNeeded = () => true) {
+    return requestMutex.runExclusive(async () => {
+      await completion;
+      if (canRun() && (await isNeeded()) && retryTimer === null) await runNow();
+    });
   }
 
   /** Call once `canRun()` is false. Resolves when the current run has ended. */
@@ -62,5 +69,5 @@ export function createRetryingTask({ operation, canRun, onStatusChange }) {
     updateStatus({ failureCount: 0, error: null });
   }
 
-  return { runNow, runUnlessBackingOff, resetTask };
+  return { runNow, runUnlessBackingOff, cancelRetry, resetTask };
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { downloadImages, uploadImages } from './imageTransfer';
+import { hasPendingRows } from './pushBatch';
 import { createRetryingTask } from './retryingTask';
 import { syncRows } from './syncRows';
 import { readSyncState } from './syncState';
@@ -13,7 +14,7 @@ const IDLE_TASK_STATUS = { isRunning: false, failureCount: 0, error: null };
  */
 export function createSyncEngine(runtime) {
   const status = createStore(() => ({
-    // Increases with every change of a task's status.
+    // Increases with every change of the other fields.
     revision: 0,
     isStarted: false,
     isOnline: true,
@@ -21,61 +22,82 @@ export function createSyncEngine(runtime) {
     uploads: IDLE_TASK_STATUS,
     downloads: IDLE_TASK_STATUS,
   }));
-  let controller;
-  let rowCompletion = Promise.resolve();
+  let controller = new AbortController();
+
+  function updateStatus(changes) {
+    status.setState(({ revision }) => ({ ...changes, revision: revision + 1 }));
+  }
+
+  /** Makes each running operation fail at its current or next request. */
+  function abortOperations() {
+    controller.abort();
+    controller = new AbortController();
+  }
 
   function createTask(name, operation) {
     return createRetryingTask({
-      // After stop(), the running operation fails at its current or next request.
-      operation: () => operation({ ...runtime, api: runtime.createApi(controller.signal) }),
+      operation() {
+        const { signal } = controller;
+        return operation({ ...runtime, signal, api: runtime.createApi(signal) });
+      },
       canRun: () => status.getState().isStarted && status.getState().isOnline,
-      onStatusChange: (taskStatus) =>
-        status.setState(({ revision }) => ({ [name]: taskStatus, revision: revision + 1 })),
+      onStatusChange: (taskStatus) => updateStatus({ [name]: taskStatus }),
     });
   }
 
   const uploadTask = createTask('uploads', uploadImages);
   const downloadTask = createTask('downloads', downloadImages);
   const rowTask = createTask('rows', async (taskRuntime) => {
-    rowCompletion = syncRows(taskRuntime);
-    await rowCompletion;
+    await syncRows(taskRuntime);
     uploadTask.runUnlessBackingOff();
   });
 
   /** Skips any backoff. Resolves, without rejecting, once rows and uploads have been attempted. */
   async function syncNow() {
+    uploadTask.cancelRetry();
     await rowTask.runNow();
     downloadTask.runNow();
-    await uploadTask.runNow();
-  }
-
-  /** This device's own push is announced too, often before its response arrives. */
-  async function syncToCursor(serverCursor) {
-    await Promise.allSettled([rowCompletion]);
-    const { cursor } = await readSyncState(runtime.database);
-    if (serverCursor > cursor) await rowTask.runNow();
+    // A successful row sync has started the uploads; runNow would repeat a failed one at once.
+    await uploadTask.runUnlessBackingOff();
   }
 
   return {
     status,
     syncNow,
-    syncToCursor,
-    syncUnlessBackingOff: rowTask.runUnlessBackingOff,
     downloadImages: downloadTask.runNow,
+
+    /** Sends no request if another sync has pushed the rows already. */
+    syncPendingRows: () => rowTask.runUnlessBackingOff(() => hasPendingRows(runtime.database)),
+
+    /**
+     * The server announces this device's own pushes too. If the announcement skipped the backoff,
+     * a push that is stored but never acknowledged would repeat without a delay.
+     */
+    syncToCursor: (serverCursor) =>
+      rowTask.runUnlessBackingOff(
+        async () => serverCursor > (await readSyncState(runtime.database)).cursor,
+      ),
+
+    setOnline(isOnline) {
+      if (isOnline === status.getState().isOnline) return;
+      updateStatus({ isOnline });
+      // A request on the lost connection would block the next sync until its timeout.
+      if (isOnline) syncNow();
+      else abortOperations();
+    },
 
     /** Does nothing without a session token and a vault. */
     start() {
       const { token, hasVault } = runtime.session.getState();
       if (status.getState().isStarted || !token || !hasVault) return;
-      controller = new AbortController();
-      status.setState({ isStarted: true });
+      updateStatus({ isStarted: true });
       syncNow();
     },
 
     /** Resolves once no task is running. */
     async stop() {
-      status.setState({ isStarted: false });
-      controller?.abort();
+      updateStatus({ isStarted: false });
+      abortOperations();
       await Promise.all([rowTask, uploadTask, downloadTask].map((task) => task.resetTask()));
     },
   };

@@ -1,9 +1,9 @@
+import { ATTEMPTS_BEFORE_ISSUE } from './attempts';
 import { readSyncState } from './syncState';
 import { clearQueueErrors, listRejectedItems, summarizeQueue } from '../../db/syncQueue';
 import { getCard } from '../cards/cards';
 import { getDeckName } from '../cards/decks';
 
-const ATTEMPTS_BEFORE_ISSUE = 10;
 const MAX_LISTED_ITEM_COUNT = 50;
 
 export async function getSyncSummary(database) {
@@ -14,7 +14,7 @@ export async function getSyncSummary(database) {
 /** @returns {'issue' | 'offline' | 'retrying' | 'syncing' | 'synced'} */
 export function getSyncPhase({ isOnline, rows, uploads }, summary) {
   if (!isOnline) return 'offline';
-  const attemptCount = Math.max(rows.failureCount, summary.maxAttemptCount);
+  const attemptCount = Math.max(rows.failureCount, uploads.failureCount, summary.maxAttemptCount);
   if (summary.rejectedCount > 0 || attemptCount >= ATTEMPTS_BEFORE_ISSUE) return 'issue';
   if (rows.failureCount > 0 || uploads.failureCount > 0) return 'retrying';
   return rows.isRunning || summary.pendingCount > 0 ? 'syncing' : 'synced';

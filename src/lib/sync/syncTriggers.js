@@ -36,7 +36,10 @@ function startLiveUpdates(runtime) {
 /** Starts the sync engine and connects it to its triggers. Returns a function that disconnects it. */
 export function startSyncTriggers(runtime) {
   const { appState, connectivity, events, session, syncEngine } = runtime;
-  const syncAfterWrite = debounce(syncEngine.syncUnlessBackingOff, WRITE_DEBOUNCE_MS);
+  const syncAfterWrite = debounce(
+    () => syncEngine.syncPendingRows().catch(logError),
+    WRITE_DEBOUNCE_MS,
+  );
 
   function handleSessionChange(state, previousState) {
     const canSync = Boolean(state.token) && state.hasVault;
@@ -46,15 +49,9 @@ export function startSyncTriggers(runtime) {
     if (state.store && !previousState.store) recoverDecksIfUnlocked(runtime).catch(logError);
   }
 
-  function handleConnectivityChange(isOnline) {
-    if (isOnline === syncEngine.status.getState().isOnline) return;
-    syncEngine.status.setState({ isOnline });
-    if (isOnline) syncEngine.syncNow();
-  }
-
   const stopTriggers = combineCleanups([
     session.subscribe(handleSessionChange),
-    connectivity.subscribe(handleConnectivityChange),
+    connectivity.subscribe(syncEngine.setOnline),
     // Timers stop in the background, so a debounced write is pushed before that.
     appState.subscribe((isForeground) =>
       isForeground ? syncEngine.syncNow() : syncAfterWrite.flush(),
