@@ -4,6 +4,12 @@ import { ApiError, hasStatus, NetworkError } from './errors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
+function rejectOnAbort(signal) {
+  return new Promise((_, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
+}
+
 /** Adds timeouts, cancellation, the bearer token and typed errors to openapi-fetch. */
 export function createTransport({ apiUrl, fetch, signal, getToken, onUnauthorized }) {
   /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
@@ -19,7 +25,11 @@ export function createTransport({ apiUrl, fetch, signal, getToken, onUnauthorize
 
     let result;
     try {
-      result = await client[method](path, { ...init, signal: controller.signal });
+      // On Android, Expo's fetch never settles the read of an interrupted body, even if aborted.
+      result = await Promise.race([
+        rejectOnAbort(controller.signal),
+        client[method](path, { ...init, signal: controller.signal }),
+      ]);
     } catch (cause) {
       throw new NetworkError(`${method} ${path} did not complete`, { cause });
     } finally {

@@ -13,7 +13,7 @@ import {
   waitUntilIdle,
   WRITE_DEBOUNCE_MS,
 } from '../../../../test-support/sync/engine';
-import { PULL, PUSH, stallRequest } from '../../../../test-support/sync/network';
+import { PUSH, stallRequest } from '../../../../test-support/sync/network';
 import { listServerRows } from '../../../../test-support/testServer';
 import { AccountMismatchError, signIn, switchAccount } from '../../account/authentication';
 import { wipeDevice } from '../../account/deviceWipe';
@@ -96,19 +96,16 @@ describe('a wipe during a sync leaves the database empty', () => {
     expect(await listStoredKeys(device)).toEqual([]);
   });
 
-  test('if a page has arrived but is not stored yet', async () => {
+  test('if a page has been stored but the sync has not ended', async () => {
     const { deviceA } = await createDevicesWithCard();
     const device = await createUnsyncedDevice(deviceA);
-    let wipeCompletion;
-    device.network.interceptNext(PULL, async ({ send }) => {
-      const body = await (await send()).text();
-      wipeCompletion = wipeDevice(device);
-      return new Response(body);
+    const wipeCompletion = new Promise((resolve) => {
+      device.events.on('remoteChange', () => resolve(wipeDevice(device)));
     });
 
     device.syncEngine.start();
-    await waitUntilIdle(device);
     await wipeCompletion;
+    await waitUntilIdle(device);
 
     expect(await listStoredKeys(device)).toEqual([]);
   });
