@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
 import { createUnlockedDevice, ENCRYPTION_PASSWORD, getStore } from './devices';
@@ -43,9 +43,20 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export function findHeading(name) {
+  return screen.findByRole('heading', { name });
+}
+
+/** A button can have the same label as a field, such as "Back" in the card editor. */
+function getField(label) {
+  const field = screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
+  if (!field) throw new Error(`No text input has the label ${label}`);
+  return field;
+}
+
 export async function fillFields(valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), value);
+    fireEvent.changeText(await waitFor(() => getField(label)), value);
   }
 }
 
@@ -62,4 +73,24 @@ export async function renderUnlockedApp(addData, serviceOverrides) {
   await unlockApp();
   await screen.findByText('Synced');
   return device;
+}
+
+/** @param {'Again' | 'Hard' | 'Good' | 'Easy'} ratingLabel */
+export async function rateShownCard(ratingLabel) {
+  await pressButton('Show answer');
+  await pressButton(new RegExp(`^${ratingLabel},`));
+}
+
+/** Presses twice before the screen can update. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  fireEvent.press(button);
+  fireEvent.press(button);
+}
+
+/** A closed sheet stays mounted, hidden, until its exit animation ends. */
+export function waitForSheetExit(title) {
+  return waitFor(() =>
+    expect(screen.queryByLabelText(title, { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
 }
