@@ -11,7 +11,7 @@ export const TIME_DEPENDENT = { refetchInterval: 30_000 };
 
 /**
  * A covered screen does not refetch, so a rating never pays for the screens beneath Study. It keeps
- * its data, and with it a list's scroll position.
+ * its data, so a list does not return to its first page.
  */
 export function useLocalQueryOptions(key, { enabled = true, ...options } = {}) {
   return { ...options, queryKey: ['local', ...key], enabled: useIsFocused() && enabled };
