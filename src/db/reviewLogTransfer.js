@@ -9,10 +9,10 @@ export function listReviewLogsOfCards(database, cardIds) {
   );
 }
 
-/** Returns `{id, reviewedAt, hasLiveCard}` for each log at one of `times`; those of deleted cards first. */
+/** Returns the logs whose `reviewedAt` is one of `times`, those of deleted cards first. */
 export function listReviewLogsAtTimes(database, times) {
   return database.queryRows(
-    `SELECT logs.id, reviewedAt,
+    `SELECT logs.id, logs.updatedAt, reviewedAt,
        EXISTS (SELECT 1 FROM cards WHERE cards.id = cardId AND cards.deleted = 0) AS hasLiveCard
      FROM json_each(?) AS times CROSS JOIN review_logs AS logs
        ON logs.deleted = 0 AND reviewedAt = times.value
