@@ -38,7 +38,11 @@ function useTaskMutation(operation, options) {
 }
 
 export function useExportFile(options) {
-  return useTaskMutation(exportFile, options);
+  const store = useCardStore();
+  return useTaskMutation(
+    (runtime, values, task) => exportFile(runtime, store, values, task),
+    options,
+  );
 }
 
 export function usePickImportFile(options) {

@@ -48,10 +48,15 @@ export function ChoiceSheet({ sheet, title, onSelect, ...listProps }) {
 export function ChoiceRow({ label, ...sheetProps }) {
   const sheet = useSheet();
   const { choices, selectedValue } = sheetProps;
-  const selectedChoice = choices.find((choice) => choice.value === selectedValue);
+  const selectedLabel = choices.find((choice) => choice.value === selectedValue)?.label ?? 'None';
   return (
     <>
-      <ListRow label={label} value={selectedChoice?.label ?? 'None'} onPress={sheet.open} />
+      <ListRow
+        label={label}
+        value={selectedLabel}
+        aria-label={`${label}: ${selectedLabel}`}
+        onPress={sheet.open}
+      />
       <ChoiceSheet sheet={sheet} {...sheetProps} />
     </>
   );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useSheet } from '../../hooks/useSheet';
 import { useExportFile } from '../../hooks/useTransfer';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { IncompleteExportError } from '../../lib/transfer/errors';
 import { exportSchema } from '../../lib/transfer/exportFile';
-import { WrongPasswordError } from '../../lib/vault/encryptionPassword';
 import { Button, Header, Screen } from '../ui';
 import { ExportContentFields } from './ExportContentFields';
 import { OmissionsSheet } from './ExportOmissions';
@@ -22,18 +22,16 @@ export function ExportForm({ decks, initialDeckId }) {
     passwordKind: 'encryption',
     password: '',
   });
+  const deckId = useWatch({ control: form.control, name: 'deckId' });
   const [omissions, setOmissions] = useState({});
   const omissionsSheet = useSheet();
   const exportFile = useExportFile({ onError: handleError });
   const submitForm = () => form.submitTo(exportFile);
 
   function handleError(error) {
-    if (error instanceof WrongPasswordError) {
-      form.setError('password', { message: 'Wrong password' }, { shouldFocus: true });
-    } else if (error instanceof IncompleteExportError) {
-      setOmissions(error.omissions);
-      omissionsSheet.open();
-    }
+    if (!(error instanceof IncompleteExportError)) return;
+    setOmissions(error.omissions);
+    omissionsSheet.open();
   }
 
   function exportWithOmissions() {
@@ -45,11 +43,17 @@ export function ExportForm({ decks, initialDeckId }) {
   if (exportFile.data) return <ExportResult result={exportFile.data} onRepeat={exportFile.reset} />;
 
   const { error } = exportFile;
-  const isHandled = error instanceof WrongPasswordError || error instanceof IncompleteExportError;
+  const isDeckDeleted = deckId !== null && !decks.some((deck) => deck.id === deckId);
   const footer = (
     <>
-      {!isHandled && <TransferErrorBanner error={error} />}
-      <Button label="Export file" icon="share" isBusy={exportFile.isPending} onPress={submitForm} />
+      {!(error instanceof IncompleteExportError) && <TransferErrorBanner error={error} />}
+      <Button
+        label="Export file"
+        icon="share"
+        isDisabled={isDeckDeleted}
+        isBusy={exportFile.isPending}
+        onPress={submitForm}
+      />
     </>
   );
   return (

@@ -26,6 +26,10 @@ function describeSettings({ newPerDay, targetRetention, reminderEnabled, reminde
   ].join(', ');
 }
 
+function buildStat(count, noun) {
+  return { label: count === 1 ? noun : `${noun}s`, value: formatNumber(count) };
+}
+
 export function ImportConfirmation({ file, onPickFile, onImported }) {
   const { payload, decks, cardCount, imageCount, reviewCount, settings } = file.preview;
   const [includesSettings, setIncludesSettings] = useState(true);
@@ -53,9 +57,9 @@ export function ImportConfirmation({ file, onPickFile, onImported }) {
       <FilePanel file={file} onPickFile={onPickFile}>
         <StatRow
           stats={[
-            { label: 'Cards', value: formatNumber(cardCount) },
-            { label: 'Images', value: formatNumber(imageCount) },
-            { label: 'Reviews', value: formatNumber(reviewCount) },
+            buildStat(cardCount, 'Card'),
+            buildStat(imageCount, 'Image'),
+            buildStat(reviewCount, 'Review'),
           ]}
         />
       </FilePanel>

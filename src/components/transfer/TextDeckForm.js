@@ -42,6 +42,13 @@ export function TextDeckForm({ file, deck, isParsing, onChangeOptions, onPickFil
           <OmissionPills deck={deck} />
         </Row>
       </FilePanel>
+      {deck.isSeparatorAmbiguous && (
+        <Banner
+          tone="warning"
+          title="Check the preview"
+          message="These rows can be split in more than one way. If the cards look wrong, change “Separated by”."
+        />
+      )}
       {cards.length > 0 ? (
         <>
           <TextField

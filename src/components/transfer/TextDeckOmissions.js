@@ -52,11 +52,12 @@ export function TextDeckOmissions({ deck: { skippedRows, omittedMediaCount, omit
           <Text color="secondaryText">To keep them, fix the file and choose it again.</Text>
           <PagedList
             items={skippedRows}
-            renderItem={({ rowNumber, reason }) => (
+            renderItem={({ rowNumber, reason, front = '' }) => (
               <ListRow
                 key={rowNumber}
                 label={`Row ${formatNumber(rowNumber)}`}
                 description={reason}
+                value={truncateCell(front)}
               />
             )}
           />

@@ -22,9 +22,8 @@ export const exportSchema = z.discriminatedUnion('passwordKind', [
   }),
 ]);
 
-// A function of its own, so that the payload can be collected while the file is written.
-async function buildEnvelope(runtime, options, task) {
-  const { store } = runtime.session.getState();
+// A function of its own, so that the payload can be garbage-collected while the file is written.
+async function buildEnvelope(runtime, store, options, task) {
   const { payload, counts } = await buildPayload(runtime, store, options, task);
   const hasOmissions = counts.missingImageCount + counts.unreadableCardCount > 0;
   if (hasOmissions && !options.allowsOmissions) throw new IncompleteExportError(counts);
@@ -39,12 +38,12 @@ async function buildEnvelope(runtime, options, task) {
  * @param options The values of exportSchema. Without `allowsOmissions`, a missing image or an
  *   unreadable card rejects with an IncompleteExportError.
  */
-export async function exportFile(runtime, options, task = createTask()) {
+export async function exportFile(runtime, store, options, task = createTask()) {
   if (options.passwordKind === 'encryption') {
     await verifyEncryptionPassword(runtime, options.password);
   }
   await task.reportProgress('collecting', 0);
-  const { envelope, counts } = await buildEnvelope(runtime, options, task);
+  const { envelope, counts } = await buildEnvelope(runtime, store, options, task);
   const fileName = `hushcards-${formatISO(runtime.clock.now(), { representation: 'date' })}.json`;
   await runtime.sharing.shareJsonFile(fileName, (writeBytes) =>
     writeEnvelope(runtime.crypto, envelope, writeBytes, task),

@@ -2,7 +2,7 @@ import { groupBy, pick, sumBy } from 'es-toolkit';
 
 import { createPayloadWriter } from './payload';
 import { isSupportedImage, recordSchema } from './records';
-import { ignoreRequestError, NetworkError } from '../../api/errors';
+import { isRequestError, NetworkError } from '../../api/errors';
 import { getImageRow } from '../../db/cardImages';
 import { listReviewLogsOfCards } from '../../db/reviewLogTransfer';
 import { getSettings } from '../../db/settings';
@@ -10,7 +10,7 @@ import { SCHEDULE_FIELDS } from '../../db/tables';
 import { listCards } from '../cards/cards';
 import { listDecks } from '../cards/decks';
 import { readImage } from '../cards/images';
-import { DecryptionError } from '../crypto/cipher';
+import { logError } from '../logging';
 import { downloadImage } from '../sync/imageTransfer';
 
 // Small, because each card can have hundreds of review logs.
@@ -30,7 +30,8 @@ function createImageLoader(runtime, store) {
       return base64 && isSupportedImage(base64) ? base64 : null;
     } catch (error) {
       if (error instanceof NetworkError) isServerReachable = false;
-      if (!(error instanceof DecryptionError)) ignoreRequestError(error);
+      // A lost or damaged image file must not prevent a backup of everything else.
+      if (!isRequestError(error)) logError(error);
       return null;
     }
   };

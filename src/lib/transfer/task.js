@@ -33,8 +33,10 @@ export function createTask({ signal, onProgress = noop } = {}) {
   async function reportProgress(stage, fraction) {
     throwIfCancelled();
     const time = performance.now();
-    if (stage !== lastReport?.stage || time - lastReport.time >= REPORT_INTERVAL_MS) {
-      lastReport = { stage, time };
+    const isFinished = fraction === 1;
+    const hasStateChanged = stage !== lastReport?.stage || isFinished !== lastReport.isFinished;
+    if (hasStateChanged || time - lastReport.time >= REPORT_INTERVAL_MS) {
+      lastReport = { stage, isFinished, time };
       onProgress({ stage, fraction });
     }
     if (isTimeSliceOver()) await yieldToEventLoop();

@@ -8,10 +8,11 @@
  *
  * @typedef {object} TextDeck It also has the TextDeckOptions that were applied.
  * @property {{front: string, back: string, notes?: string}[]} cards
- * @property {{rowNumber: number, reason: string}[]} skippedRows Numbered as in a spreadsheet.
+ * @property {{rowNumber: number, reason: string, front?: string}[]} skippedRows Numbered as in a spreadsheet.
  * @property {import('./text/columns').Column[]} columns
  * @property {import('./text/columns').Column[]} omittedColumns Those with content that is not used.
  * @property {number} omittedMediaCount
+ * @property {boolean} isSeparatorAmbiguous
  * @property {string} [deckName] From Anki's #deck line.
  */
 import { sumBy } from 'es-toolkit';
@@ -32,7 +33,7 @@ function* parseInSteps(text, options) {
   for (const { rowNumber, fields } of rows) {
     const result = convertRowToCards(fields, columnChoice, isHtml);
     if (result.cards) cards.push(...result.cards);
-    else skippedRows.push({ rowNumber, reason: result.reason });
+    else skippedRows.push({ rowNumber, ...result });
     omittedMediaCount += sumBy(fields, (field) => countMedia(field, isHtml));
     yield;
   }
@@ -51,6 +52,7 @@ function* parseInSteps(text, options) {
     omittedMediaCount,
     deckName,
     separator: table.separator,
+    isSeparatorAmbiguous: table.isSeparatorAmbiguous,
     hasHeader: table.hasHeader,
     columnChoice,
   };

@@ -10,17 +10,17 @@ const HEADER_NAMES = {
   back: ['back', 'answer', 'definition'],
   notes: ['note', 'extra', 'back extra'],
 };
-const MAX_TITLE_ROW_COUNT = 10;
+export const MAX_TITLE_ROW_COUNT = 10;
 
 function normalizeName(name) {
-  return name.toLowerCase().replace(/s?:?$/, '');
+  return name.trim().toLowerCase().replace(/s?:?$/, '');
 }
 
 function countFilledFields(row) {
   return row.fields.filter(Boolean).length;
 }
 
-function hasHeaderNames({ fields }) {
+export function hasHeaderNames(fields) {
   const names = fields.map(normalizeName);
   const hasNameOf = (field) => HEADER_NAMES[field].some((name) => names.includes(name));
   return hasNameOf('front') && hasNameOf('back');
@@ -33,7 +33,9 @@ function hasHeaderNames({ fields }) {
  */
 export function findHeaderRow(rows, hasHeader) {
   if (hasHeader === false) return undefined;
-  const index = rows.slice(0, MAX_TITLE_ROW_COUNT + 1).findIndex(hasHeaderNames);
+  const index = rows
+    .slice(0, MAX_TITLE_ROW_COUNT + 1)
+    .findIndex((row) => hasHeaderNames(row.fields));
   if (index >= 0) {
     // Directly below other cards, "question,answer" is itself a card.
     const row = rows[index];

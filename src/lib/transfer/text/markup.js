@@ -42,7 +42,7 @@ function convertHtmlToText(html) {
 }
 
 export function convertToPlainText(field, isHtml) {
-  const text = isHtml && /[<&]/.test(field) ? convertHtmlToText(field) : field;
+  const text = isHtml && /[<&\u00A0]/.test(field) ? convertHtmlToText(field) : field;
   return text.replace(SOUND_PATTERN, '').trim();
 }
 

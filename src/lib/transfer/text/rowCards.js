@@ -28,7 +28,7 @@ function buildCards(front, back, notes) {
   return clozeCards.map((card) => addNotes(card, clozeNotes));
 }
 
-/** Returns the row's `cards`, or the `reason` for skipping it in the learner's words. */
+/** Returns the row's `cards`, or the `reason` for skipping it and the `front` that identifies it. */
 export function convertRowToCards(fields, columnChoice, isHtml) {
   const getField = (name) => fields[columnChoice[name]] ?? '';
   const getText = (name) => convertToPlainText(getField(name), isHtml);
@@ -41,7 +41,7 @@ export function convertRowToCards(fields, columnChoice, isHtml) {
     const issue = cardSchema.safeParse(card).error?.issues[0];
     if (!issue) continue;
     const hasMedia = countMedia(getField(issue.path[0]), isHtml) > 0;
-    return { reason: describeIssue(issue, hasMedia) };
+    return { reason: describeIssue(issue, hasMedia), front: card.front };
   }
   return { cards };
 }

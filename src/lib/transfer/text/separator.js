@@ -4,6 +4,7 @@
  */
 import { maxBy, sumBy, uniq } from 'es-toolkit';
 
+import { hasHeaderNames, MAX_TITLE_ROW_COUNT } from './columns';
 import { hasUnpairedQuote, readRows } from './rows';
 
 /** By their names in Anki's #separator line. */
@@ -25,22 +26,42 @@ const GUESSED_SEPARATORS = [
 ];
 const SAMPLE_LENGTH = 16_384;
 
-/** A split before a space or inside quotation marks is probably at punctuation, and scores less. */
+/**
+ * A split is probably at punctuation, and scores less, if it is before a space, at the end of the
+ * line or inside quotation marks.
+ */
 function scoreRow(fields, isNeverPunctuation) {
-  if (!fields || fields.length < 2) return 0;
+  if (fields.length < 2) return 0;
   if (isNeverPunctuation) return 2;
-  return fields[1].startsWith(' ') || fields.some(hasUnpairedQuote) ? 1 : 2;
+  return /^\S/.test(fields[1]) && !fields.some(hasUnpairedQuote) ? 2 : 1;
+}
+
+function evaluateSeparator(sample, separator, isNeverPunctuation) {
+  const rows = [...readRows(sample, separator)].filter(Boolean);
+  return {
+    separator,
+    isNeverPunctuation,
+    findsHeader: rows.slice(0, MAX_TITLE_ROW_COUNT + 1).some(hasHeaderNames),
+    score: sumBy(rows, (fields) => scoreRow(fields, isNeverPunctuation)),
+  };
 }
 
 /**
- * Returns the separator that splits the most rows. `declaredSeparator` only wins ties, because a
+ * Returns the `separator` that finds a header row, or else splits the most rows, and
+ * `isSeparatorAmbiguous` if another fits as well. `declaredSeparator` can lose, because a
  * spreadsheet keeps the #separator line when it saves a file with another one.
  */
 export function chooseSeparator(text, declaredSeparator = SEPARATORS.tab) {
   const sample = `${text.slice(0, SAMPLE_LENGTH)}\n`;
-  return maxBy(uniq([declaredSeparator, ...GUESSED_SEPARATORS]), (separator) => {
-    const isNeverPunctuation = [declaredSeparator, SEPARATORS.tab].includes(separator);
-    const rows = [...readRows(sample, separator)];
-    return sumBy(rows, (fields) => scoreRow(fields, isNeverPunctuation));
-  });
+  const allCandidates = uniq([declaredSeparator, ...GUESSED_SEPARATORS]).map((separator) =>
+    evaluateSeparator(sample, separator, [declaredSeparator, SEPARATORS.tab].includes(separator)),
+  );
+  const headerCandidates = allCandidates.filter((candidate) => candidate.findsHeader);
+  const candidates = headerCandidates.length > 0 ? headerCandidates : allCandidates;
+  const { separator, score, isNeverPunctuation } = maxBy(
+    candidates,
+    (candidate) => candidate.score,
+  );
+  const isTied = candidates.filter((candidate) => candidate.score === score).length > 1;
+  return { separator, isSeparatorAmbiguous: isTied && !isNeverPunctuation };
 }

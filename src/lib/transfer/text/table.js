@@ -29,7 +29,9 @@ function findSkipReason({ rowNumber, fields }, headerRow) {
 export function* readTable(text, options) {
   const { directives, body } = extractDirectives(normalizeLines(text));
   yield;
-  const separator = options.separator ?? chooseSeparator(body, directives.separator);
+  const { separator, isSeparatorAmbiguous = false } = options.separator
+    ? options
+    : chooseSeparator(body, directives.separator);
   const filledRows = [];
   const skippedRows = [];
   let rowNumber = 0;
@@ -64,5 +66,13 @@ export function* readTable(text, options) {
   const columns = examples
     .map((example, index) => ({ index, name: names[index] ?? '', example }))
     .filter(({ index, name, example }) => (name || example) && !metadataIndexes.includes(index));
-  return { directives, separator, hasHeader: Boolean(headerRow), columns, rows, skippedRows };
+  return {
+    directives,
+    separator,
+    isSeparatorAmbiguous,
+    hasHeader: Boolean(headerRow),
+    columns,
+    rows,
+    skippedRows,
+  };
 }
