@@ -39,7 +39,10 @@ export const resetSchema = signUpSchema.extend({
     .regex(/^\d{6}$/, 'Enter the 6-digit code'),
 });
 export const vaultSetupSchema = requireConfirmation(
-  newEncryptionPassword.extend({ isAcknowledged: z.literal(true, 'Tick the box to continue') }),
+  // A failing z.literal would skip the confirmation check.
+  newEncryptionPassword.extend({
+    isAcknowledged: z.boolean().refine(Boolean, 'Tick the box to continue'),
+  }),
 );
 export const changePasswordSchema = requireConfirmation(
   newEncryptionPassword.extend({ currentPassword: existingPassword }),
