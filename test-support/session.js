@@ -1,0 +1,23 @@
+import { getSessionStatus } from '../src/lib/account/sessionState';
+import { verifyEncryptionPassword, WrongPasswordError } from '../src/lib/vault/encryptionPassword';
+
+export function getStatus(device) {
+  return getSessionStatus(device.session.getState());
+}
+
+/** Returns whether the device accepts the encryption password. It rejects during a lockout. */
+export async function checkPassword(device, password) {
+  try {
+    await verifyEncryptionPassword(device, password);
+    return true;
+  } catch (error) {
+    if (error instanceof WrongPasswordError) return false;
+    throw error;
+  }
+}
+
+export async function enterWrongPasswords(device, attemptCount) {
+  for (let index = 0; index < attemptCount; index += 1) {
+    await checkPassword(device, 'a wrong password');
+  }
+}
