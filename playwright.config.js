@@ -10,6 +10,18 @@ function findChromium() {
   return executablePath;
 }
 
+function buildScreenshotProject(width, height) {
+  return {
+    name: `screenshots-${width}x${height}`,
+    testDir: 'e2e/screens',
+    use: {
+      viewport: { width, height },
+      deviceScaleFactor: 2,
+      screenshotDirectory: `screenshots/${width}x${height}`,
+    },
+  };
+}
+
 module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
@@ -28,5 +40,9 @@ module.exports = defineConfig({
     // Phones do not hint fonts.
     launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
-  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    buildScreenshotProject(390, 844),
+    buildScreenshotProject(320, 568),
+  ],
 });

@@ -1,0 +1,35 @@
+import { test } from './support/fixtures';
+import { findHeading, findRatingButton, scrollTo } from './support/locators';
+import { createDemoCollection } from '../../dev/demoCollection';
+import {
+  findButton,
+  findText,
+  openNewAccount,
+  openTab,
+  pressButton,
+  rateShownCard,
+} from '../support/actions';
+
+test('the main screens after three months of study', async ({ page, captureState }) => {
+  await openNewAccount(page, createDemoCollection);
+  await captureState('home-not-started', findButton(page, 'Study all'));
+
+  await pressButton(page, 'Study all');
+  for (const rating of ['Good', 'Easy', 'Good', 'Hard']) await rateShownCard(page, rating);
+  await captureState('study-front', findButton(page, 'Show answer'));
+
+  await pressButton(page, 'Show answer');
+  await captureState('study-back', findRatingButton(page));
+
+  await pressButton(page, 'Close');
+  await captureState('home', page.getByRole('group', { name: 'Done: 4' }));
+
+  await pressButton(page, /^World capitals/);
+  await captureState('deck', findText(page, /^Due (in|on)/).first());
+
+  await pressButton(page, 'Back');
+  await openTab(page, 'Progress');
+  await captureState('progress', findHeading(page, 'Recall'));
+  await captureState('progress-activity', await scrollTo(findHeading(page, 'Activity')));
+  await captureState('progress-forecast', await scrollTo(findHeading(page, 'Next 7 days')));
+});
