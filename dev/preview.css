@@ -5,6 +5,7 @@ html {
 }
 
 * {
+  overflow-anchor: none;
   scrollbar-width: none;
 }
 

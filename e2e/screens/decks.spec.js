@@ -8,7 +8,7 @@ import {
 } from './support/sampleCards';
 import { deleteDeck, listDecks } from '../../src/lib/cards/decks';
 import { syncRows } from '../../src/lib/sync/syncRows';
-import { createTestCard } from '../../test-support/builders';
+import { corruptCard, createTestCard } from '../../test-support/builders';
 import { getStore } from '../../test-support/devices';
 import { findButton, findField, findText, openNewAccount, pressButton } from '../support/actions';
 

@@ -22,6 +22,7 @@ test('the main screens after three months of study', async ({ page, captureState
   await captureState('study-back', findRatingButton(page));
 
   await pressButton(page, 'Close');
+  await findText(page, 'Synced').waitFor();
   await captureState('home', page.getByRole('group', { name: 'Done: 4' }));
 
   await pressButton(page, /^World capitals/);

@@ -15,13 +15,15 @@ export default function ResetScreen() {
 
   if (requestReset.isSuccess)
     return <ResetCodeStep {...requestReset.data} onBack={requestReset.reset} />;
-  return (
-    <Screen
-      header={<Header />}
-      footer={<Button label="Send code" isBusy={requestReset.isPending} onPress={submitForm} />}
-    >
-      <Intro title="Reset your password" message="We'll email you a 6-digit code." />
+  const footer = (
+    <>
       <ErrorBanner error={requestReset.error} messagesByStatus={RESET_MESSAGES_BY_STATUS} />
+      <Button label="Send code" isBusy={requestReset.isPending} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Screen header={<Header />} footer={footer}>
+      <Intro title="Reset your password" message="We'll email you a 6-digit code." />
       <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={submitForm} />
       <Banner
         icon="key"

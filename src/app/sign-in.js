@@ -28,14 +28,19 @@ export default function SignInScreen() {
   const openReset = () =>
     router.push({ pathname: '/reset', params: { email: form.getValues('email') } });
 
+  const footer = (
+    <>
+      <AuthErrorBanner mutation={signIn} messagesByStatus={MESSAGES_BY_STATUS} />
+      <Button label="Sign in" isBusy={signIn.isPending} onPress={submitForm} />
+    </>
+  );
   return (
     <Screen
       header={<Header onBack={expiredAccount ? null : () => router.dismissTo('/welcome')} />}
-      footer={<Button label="Sign in" isBusy={signIn.isPending} onPress={submitForm} />}
+      footer={footer}
     >
       <Intro title="Welcome back" message="Sign in to get your cards on this phone." />
       {expiredAccount && !signIn.error && <ExpiredSessionBanner />}
-      <AuthErrorBanner mutation={signIn} messagesByStatus={MESSAGES_BY_STATUS} />
       <EmailField control={form.control} {...form.getNextFieldProps('password')} />
       <Column gap="sm">
         <PasswordField

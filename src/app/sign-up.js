@@ -23,16 +23,18 @@ export default function SignUpScreen() {
   const signUp = useSignUp();
   const submitForm = () => form.submitTo(signUp);
 
+  const footer = (
+    <>
+      <AuthErrorBanner mutation={signUp} messagesByStatus={MESSAGES_BY_STATUS} />
+      <Button label="Continue" isBusy={signUp.isPending} onPress={submitForm} />
+    </>
+  );
   return (
-    <Screen
-      header={<Header />}
-      footer={<Button label="Continue" isBusy={signUp.isPending} onPress={submitForm} />}
-    >
+    <Screen header={<Header />} footer={footer}>
       <Intro
         title="Create your account"
         message="It backs up your encrypted cards and keeps your devices in sync."
       />
-      <AuthErrorBanner mutation={signUp} messagesByStatus={MESSAGES_BY_STATUS} />
       <EmailField control={form.control} {...form.getNextFieldProps('password')} />
       <PasswordField
         control={form.control}

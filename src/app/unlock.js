@@ -27,32 +27,33 @@ export default function UnlockScreen() {
   const isBlocked = blockedSeconds > 0;
   const submitForm = () => form.submitTo(unlock);
 
-  return (
-    <Screen
-      footer={
-        <Button
-          label={unlock.isPending ? 'Unlocking' : 'Unlock'}
-          isBusy={unlock.isPending}
-          isDisabled={isBlocked}
-          onPress={submitForm}
+  const footer = (
+    <>
+      {isBlocked ? (
+        <Banner
+          tone="warning"
+          icon="clock"
+          title="Too many attempts"
+          message={`Try again in ${blockedSeconds} s.`}
         />
-      }
-    >
+      ) : (
+        <ErrorBanner error={unlock.error ?? biometrics.error} />
+      )}
+      <Button
+        label={unlock.isPending ? 'Unlocking' : 'Unlock'}
+        isBusy={unlock.isPending}
+        isDisabled={isBlocked}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
       <Column gap="xl" style={styles.body}>
         <Column gap="sm" style={styles.brand}>
-          <BrandMark size={96} />
+          <BrandMark size="md" />
           <Intro title="Your cards are locked" message={email} isCentered />
         </Column>
-        {isBlocked ? (
-          <Banner
-            tone="warning"
-            icon="clock"
-            title="Too many attempts"
-            message={`Try again in ${blockedSeconds} s.`}
-          />
-        ) : (
-          <ErrorBanner error={unlock.error ?? biometrics.error} />
-        )}
         {biometrics.isInvalidated && unlock.isIdle && (
           <Banner
             title="Biometrics have changed"

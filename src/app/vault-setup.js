@@ -1,4 +1,4 @@
-import { Button, ErrorState, Screen, Skeleton } from '../components/ui';
+import { Button, ErrorState, Header, Screen, Skeleton } from '../components/ui';
 import { VaultSetupForm } from '../components/vault/VaultSetupForm';
 import { useSignOut } from '../hooks/useAccount';
 import { useVaultDownload } from '../hooks/useVault';
@@ -18,13 +18,13 @@ export default function VaultSetupScreen() {
 
   if (vaultDownload.data === false) return <VaultSetupForm secondaryAction={signOutButton} />;
   return (
-    <Screen>
+    <Screen header={<Header onBack={null} />}>
       {vaultDownload.isError ? (
         <ErrorState error={vaultDownload.error} onRetry={vaultDownload.refetch}>
           {signOutButton}
         </ErrorState>
       ) : (
-        <Skeleton />
+        <Skeleton heights={[96, 76, 76]} />
       )}
     </Screen>
   );

@@ -11,9 +11,12 @@ import {
   Row,
   Screen,
   Text,
+  useIsCompact,
 } from '../components/ui';
+import { sizes, spacing } from '../theme';
 
 export default function WelcomeScreen() {
+  const isCompact = useIsCompact();
   const footer = (
     <>
       <Button label="Create account" onPress={() => router.push('/sign-up')} />
@@ -23,11 +26,11 @@ export default function WelcomeScreen() {
   return (
     <Screen footer={footer}>
       <Row gap="xs" style={styles.brand}>
-        <BrandMark size={40} />
+        <BrandMark size="sm" />
         <Text variant="heading">Hushcards</Text>
       </Row>
       <Column gap="xl" style={styles.body}>
-        <Illustration icon="lock" />
+        {!isCompact && <Illustration icon="lock" />}
         <Intro title={'Remember more.\nKeep it to yourself.'} isCentered />
         <Column gap="lg">
           <Feature
@@ -38,12 +41,12 @@ export default function WelcomeScreen() {
           <Feature
             icon="clock"
             title="Review at the right moment"
-            description="Each card returns before you forget it."
+            description="Cards return before you forget."
           />
           <Feature
             icon="eye-off"
             title="No ads, no tracking"
-            description="Just you and what you're learning."
+            description="Just you and what you learn."
           />
         </Column>
       </Column>
@@ -52,12 +55,12 @@ export default function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  brand: { justifyContent: 'center' },
+  brand: { marginTop: spacing.sm, justifyContent: 'center' },
   body: {
     flexGrow: 1,
     alignSelf: 'center',
     justifyContent: 'center',
     width: '100%',
-    maxWidth: 330,
+    maxWidth: sizes.introMaxWidth,
   },
 });

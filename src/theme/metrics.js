@@ -6,12 +6,21 @@ export const sizes = {
   touchTarget: 44,
   control: 52,
   progressBar: 8,
-  imagePreview: 200,
+  tabBar: 72,
+  studyButton: 64,
+  multilineMaxHeight: 220,
+  illustration: 176,
+  compactIllustration: 104,
+  introMaxWidth: 330,
   contentMaxWidth: 480,
   studyMaxWidth: 680,
-  // Windows below this height get smaller illustrations.
+  // Windows below this height get tighter layouts.
   compactHeight: 700,
 };
+
+export const imageAspectRatio = 3 / 2;
+
+export const markSizes = { sm: 40, md: 96, lg: 120 };
 
 export const iconSizes = { sm: 14, md: 18, lg: 22, xl: 30 };
 

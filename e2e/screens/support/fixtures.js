@@ -33,7 +33,7 @@ export const test = appTest.extend({
   /** `captureState(name, locator)` waits until `locator` is on screen, then saves and runs axe. */
   async captureState({ page, screenshotDirectory }, runTest) {
     await runTest(async (name, locator) => {
-      await expect(locator).toBeInViewport();
+      await expect(locator).toBeInViewport({ ratio: 0.5 });
       if (screenshotDirectory) {
         await page.screenshot({ path: path.join(screenshotDirectory, `${name}.png`) });
       }

@@ -1,5 +1,5 @@
-import { saveLocalRows } from '../../../src/db/syncedRows';
 import { getCardRow } from '../../../src/db/cards';
+import { saveLocalRows } from '../../../src/db/syncedRows';
 import { CARDS } from '../../../src/db/tables';
 import { createCard } from '../../../src/lib/cards/cards';
 import { createDeck } from '../../../src/lib/cards/decks';

@@ -34,18 +34,18 @@ export default function ChangePasswordScreen() {
     showToast('Encryption password changed');
   }
 
-  return (
-    <Screen
-      header={<Header title="Encryption password" />}
-      footer={
-        <Button
-          label="Change password"
-          isBusy={changePassword.isPending}
-          onPress={() => form.submitTo(changePassword, handleChanged)}
-        />
-      }
-    >
+  const footer = (
+    <>
       <ErrorBanner error={changePassword.error} messagesByStatus={MESSAGES_BY_STATUS} />
+      <Button
+        label="Change password"
+        isBusy={changePassword.isPending}
+        onPress={() => form.submitTo(changePassword, handleChanged)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<Header title="Encryption password" />} footer={footer}>
       <PasswordField
         control={form.control}
         name="currentPassword"

@@ -17,22 +17,23 @@ function DeleteAccountForm({ requiresPassword }) {
   const deleteAccount = useDeleteAccount();
   const submitForm = () => form.submitTo(deleteAccount);
 
+  const footer = (
+    <>
+      <ErrorBanner error={deleteAccount.error} messagesByStatus={MESSAGES_BY_STATUS} />
+      <Button
+        label="Delete everything"
+        variant="danger"
+        isBusy={deleteAccount.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
   return (
-    <SheetBody
-      footer={
-        <Button
-          label="Delete everything"
-          variant="danger"
-          isBusy={deleteAccount.isPending}
-          onPress={submitForm}
-        />
-      }
-    >
+    <SheetBody footer={footer}>
       <Text color="secondaryText">
         This permanently deletes {email} with every deck, card, image and review. It can&apos;t be
         undone.
       </Text>
-      <ErrorBanner error={deleteAccount.error} messagesByStatus={MESSAGES_BY_STATUS} />
       {requiresPassword && (
         <PasswordField
           control={form.control}

@@ -33,19 +33,20 @@ export function ResetCodeStep({ email, sentAt, onBack }) {
     resend.mutate({ email }, { onSuccess: () => showToast('New code sent') });
   }
 
+  const footer = (
+    <>
+      <AuthErrorBanner mutation={confirmReset} messagesByStatus={RESET_MESSAGES_BY_STATUS} />
+      <ErrorBanner error={resend.error} messagesByStatus={RESET_MESSAGES_BY_STATUS} />
+      <Button label="Reset password" isBusy={confirmReset.isPending} onPress={submitForm} />
+    </>
+  );
   return (
-    <Screen
-      header={<Header onBack={onBack} />}
-      footer={
-        <Button label="Reset password" isBusy={confirmReset.isPending} onPress={submitForm} />
-      }
-    >
+    <Screen header={<Header onBack={onBack} />} footer={footer}>
       <Intro
         title="Check your email"
         message={`If ${email} has an account, a code is on its way. It works for 15 minutes.`}
       />
-      <AuthErrorBanner mutation={confirmReset} messagesByStatus={RESET_MESSAGES_BY_STATUS} />
-      <ErrorBanner error={resend.error} messagesByStatus={RESET_MESSAGES_BY_STATUS} />
+
       <TextField
         control={form.control}
         name="code"

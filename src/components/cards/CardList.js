@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDeckCards } from '../../hooks/useCards';
 import { formatCount } from '../../lib/text';
@@ -16,12 +17,19 @@ function Separator() {
 export function CardList({ deckId, header }) {
   const [searchQuery, setSearchQuery] = useState('');
   const { cardsQuery, isSearching, loadNextPage } = useDeckCards(deckId, searchQuery);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const isTyping = useKeyboardState((state) => state.isVisible) && isSearchFocused;
   const cards = cardsQuery.data ?? [];
 
   const listHeader = (
     <Column gap="lg" style={styles.header}>
-      {searchQuery === '' && header}
-      <SearchField label="Search cards" value={searchQuery} onChangeText={setSearchQuery} />
+      {searchQuery === '' && !isTyping && header}
+      <SearchField
+        label="Search cards"
+        value={searchQuery}
+        onChangeText={setSearchQuery}
+        onFocusChange={setIsSearchFocused}
+      />
       {isSearching && cards.length > 0 && (
         <Text variant="label" aria-live="polite">
           {formatCount(cards.length, 'card')} found

@@ -25,7 +25,7 @@ export function CardTextFields({ control, autoFocus }) {
         control={control}
         name="notes"
         label="Notes"
-        placeholder="Optional: context or a memory aid"
+        placeholder="Optional context or hint"
         maxCharacters={MAX_CARD_NOTES_LENGTH}
         multiline
       />

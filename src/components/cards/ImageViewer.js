@@ -45,7 +45,13 @@ export function ImageViewer({ source, onClose }) {
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label="Image" style={styles.viewer}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label="Image"
+        onAccessibilityEscape={onClose}
+        style={styles.viewer}
+      >
         <GestureDetector gesture={Gesture.Simultaneous(pinchGesture, panGesture)}>
           <View collapsable={false} style={styles.image}>
             <Animated.Image

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useCardImage } from '../../hooks/useCards';
 import { useIsOnline } from '../../hooks/useSync';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, imageAspectRatio, radii, spacing } from '../../theme';
 import { Column, Icon, Text } from '../ui';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -16,8 +16,8 @@ export function StoredImage({ id }) {
   if (base64) return <ZoomableImage base64={base64} />;
   return (
     <Column gap="sm" style={styles.placeholder}>
-      <Icon name={isError ? 'alert-circle' : 'download-cloud'} size="lg" />
-      <Text variant="secondary" isCentered>
+      <Icon name={isError ? 'alert-circle' : 'download-cloud'} size="lg" color="accentText" />
+      <Text variant="secondary" color="text" isCentered>
         {isError ? "This image can't be read" : pendingMessage}
       </Text>
     </Column>
@@ -26,7 +26,8 @@ export function StoredImage({ id }) {
 
 const styles = StyleSheet.create({
   placeholder: {
-    height: sizes.imagePreview,
+    width: '100%',
+    aspectRatio: imageAspectRatio,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.lg,

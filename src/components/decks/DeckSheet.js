@@ -21,17 +21,18 @@ function DeckForm({ deck, onSaved }) {
   const saveDeck = useSaveDeck(deck);
   const submitForm = () => form.submitTo(saveDeck, onSaved);
 
-  return (
-    <SheetBody
-      footer={
-        <Button
-          label={deck ? 'Save' : 'Create deck'}
-          isBusy={saveDeck.isPending}
-          onPress={submitForm}
-        />
-      }
-    >
+  const footer = (
+    <>
       <ErrorBanner error={saveDeck.error} />
+      <Button
+        label={deck ? 'Save' : 'Create deck'}
+        isBusy={saveDeck.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+  return (
+    <SheetBody footer={footer}>
       <TextField
         control={form.control}
         name="name"

@@ -1,5 +1,25 @@
+import { useStudyPlan } from '../../hooks/useDecks';
+import { useRuntime } from '../../hooks/useRuntime';
 import { formatNumber } from '../../lib/text';
-import { Column, IconTile, Panel, Row, StatRow, Text } from '../ui';
+import { describeNextStudy } from '../study/nextStudy';
+import { Column, Feature, IconTile, Panel, Row, StatRow, Text } from '../ui';
+
+function getNameVariant(name) {
+  if (name.length <= 24) return 'title';
+  return name.length <= 60 ? 'heading' : 'bodyStrong';
+}
+
+function NextReview({ deckId }) {
+  const plan = useStudyPlan(deckId).data;
+  const now = useRuntime().clock.now();
+  return (
+    <Feature
+      icon="check"
+      title="All caught up"
+      description={plan && describeNextStudy(plan, now)}
+    />
+  );
+}
 
 export function DeckSummary({ deck }) {
   return (
@@ -7,21 +27,25 @@ export function DeckSummary({ deck }) {
       <Column gap="sm">
         <Row>
           <IconTile name={deck.icon} />
-          <Text variant="title" role="heading">
+          <Text variant={getNameVariant(deck.name)} role="heading">
             {deck.name}
           </Text>
         </Row>
-        {deck.description && <Text variant="secondary">{deck.description}</Text>}
+        {Boolean(deck.description) && <Text variant="secondary">{deck.description}</Text>}
       </Column>
       {deck.totalCount > 0 && (
-        <Panel>
+        <Panel variant="hero">
           <StatRow
             stats={[
-              { label: 'Cards', value: formatNumber(deck.totalCount) },
+              {
+                label: deck.totalCount === 1 ? 'Card' : 'Cards',
+                value: formatNumber(deck.totalCount),
+              },
               { label: 'Due', value: formatNumber(deck.dueCount), color: 'good' },
               { label: 'New', value: formatNumber(deck.newCount), color: 'accentText' },
             ]}
           />
+          {deck.dueCount + deck.newCount === 0 && <NextReview deckId={deck.id} />}
         </Panel>
       )}
     </Column>

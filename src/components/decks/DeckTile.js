@@ -1,7 +1,8 @@
-import { Column, Icon, IconTile, Panel, Text, Touchable } from '../ui';
+import { Column, Icon, IconTile, Panel, Text, Touchable, useIsCompact } from '../ui';
 
 /** The row that represents a deck in every list. `children` go below the name. */
 export function DeckTile({ icon, name, children, ...touchableProps }) {
+  const isCompact = useIsCompact();
   return (
     <Touchable {...touchableProps}>
       <Panel variant="row">
@@ -12,7 +13,7 @@ export function DeckTile({ icon, name, children, ...touchableProps }) {
           </Text>
           {children}
         </Column>
-        <Icon name="chevron-right" />
+        {!isCompact && <Icon name="chevron-right" />}
       </Panel>
     </Touchable>
   );

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { useSheet } from '../../hooks/useSheet';
 import { useToast } from '../../hooks/useToast';
 import { useDiscardGuard } from '../../hooks/useUnsavedInput';
 import { listCheckedCards } from '../../lib/cards/drafts';
 import { formatCount } from '../../lib/text';
+import { spacing } from '../../theme';
 import { Button, Column, DiscardSheet, Header, Row, Screen, Text } from '../ui';
 import { DestinationSheet } from './DestinationSheet';
 import { DraftCardRow } from './DraftCardRow';
@@ -39,12 +41,12 @@ export function DraftReview({ draft, onChange }) {
       }
     >
       <Column gap="sm">
-        <Row>
+        <Row gap="none" style={styles.selectionRow}>
           <Column gap="none" fills>
             <Text variant="bodyStrong" aria-live="polite">
               {checkedCount} of {draft.cards.length} selected
             </Text>
-            <Text variant="secondary">AI can be wrong. Check the facts.</Text>
+            <Text variant="secondary">AI can get facts wrong.</Text>
           </Column>
           <Button
             label={areAllChecked ? 'Select none' : 'Select all'}
@@ -70,3 +72,7 @@ export function DraftReview({ draft, onChange }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  selectionRow: { marginRight: -spacing.lg, marginBottom: spacing.xs },
+});

@@ -18,6 +18,7 @@ import {
   Skeleton,
   SliderField,
   TextField,
+  useIsCompact,
 } from '../ui';
 
 const EXAMPLE_TOPICS = [
@@ -46,6 +47,7 @@ export function TopicForm({ form, onGenerated }) {
   }).field;
   const { generation, cancelGeneration } = useGenerateDraft();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
   const header = <Header title="Generate with AI" />;
 
   if (generation.isPending) {
@@ -65,19 +67,8 @@ export function TopicForm({ form, onGenerated }) {
       </Screen>
     );
   }
-  return (
-    <Screen
-      header={header}
-      footer={
-        <Button
-          label={`Generate ${formatCount(count, 'card')}`}
-          icon="zap"
-          isDisabled={!isOnline}
-          onPress={() => form.submitTo(generation, onGenerated)}
-        />
-      }
-    >
-      <Intro title="What's your topic?" message="You'll review every card before it's saved." />
+  const footer = (
+    <>
       {!isOnline && (
         <Banner
           tone="warning"
@@ -88,6 +79,19 @@ export function TopicForm({ form, onGenerated }) {
       )}
       {isOnline && generation.isError && (
         <Banner tone="error" {...describeFailure(generation.error)} />
+      )}
+      <Button
+        label={`Generate ${formatCount(count, 'card')}`}
+        icon="zap"
+        isDisabled={!isOnline}
+        onPress={() => form.submitTo(generation, onGenerated)}
+      />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      {!isCompact && (
+        <Intro title="What's your topic?" message="You'll review every card before it's saved." />
       )}
       <Column gap="sm">
         <TextField

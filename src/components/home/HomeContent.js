@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { DeckRow } from '../decks/DeckRow';
 import { FirstDownload } from '../sync/FirstDownload';
-import { Button, EmptyState, Section } from '../ui';
+import { Button, EmptyState, Section, Skeleton } from '../ui';
 import { TodayHero } from './TodayHero';
 
 export function HomeContent({ decks, plan, doneCount, syncStatus, onCreateDeck }) {
@@ -34,6 +34,7 @@ export function HomeContent({ decks, plan, doneCount, syncStatus, onCreateDeck }
       ) : (
         <TodayHero plan={plan} doneCount={doneCount} />
       )}
+      {decks.length === 0 && syncStatus.phase === 'syncing' && <Skeleton heights={[84, 84, 84]} />}
       {decks.length > 0 && (
         <Section title="Your decks">
           {decks.map((deck) => (

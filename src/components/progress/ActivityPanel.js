@@ -36,8 +36,11 @@ export function ActivityPanel({ weeks }) {
     <Panel>
       <StatRow
         stats={[
-          { label: 'Reviews', value: formatNumber(reviewCount) },
-          { label: 'Days studied', value: formatNumber(activeDays.length) },
+          { label: reviewCount === 1 ? 'Review' : 'Reviews', value: formatNumber(reviewCount) },
+          {
+            label: activeDays.length === 1 ? 'Day studied' : 'Days studied',
+            value: formatNumber(activeDays.length),
+          },
           {
             label: 'Daily average',
             value: formatNumber(Math.round(reviewCount / Math.max(1, activeDays.length))),

@@ -3,11 +3,16 @@ import { sumBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount, formatNumber } from '../../lib/text';
-import { colors, heatmapColors, radii, spacing } from '../../theme';
+import { colors, heatmapColors, maxFontScales, radii, spacing } from '../../theme';
 import { Column, Panel, Row, Text } from '../ui';
 
 const MAX_BAR_HEIGHT = 88;
-const LABEL_PROPS = { variant: 'caption', numberOfLines: 1, adjustsFontSizeToFit: true };
+const LABEL_PROPS = {
+  variant: 'caption',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: maxFontScales.display,
+};
 
 export function ForecastPanel({ forecast }) {
   const maxCount = Math.max(1, ...forecast.map((day) => day.dueCount));

@@ -10,7 +10,7 @@ export function PrivacyCover() {
   if (!isInBackground) return null;
   return (
     <View style={styles.cover} testID="privacy-cover">
-      <BrandMark size={120} />
+      <BrandMark size="lg" />
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastContext } from '../../hooks/useToast';
+import { ToastContext, ToastOffsetContext } from '../../hooks/useToast';
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
 import { colors, durations, radii, sizes, spacing } from '../../theme';
 import { Icon, Text } from '../ui';
@@ -11,7 +12,9 @@ import { Icon, Text } from '../ui';
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState({ isOpen: false });
   const { isMounted, progress } = useTransitionProgress(toast.isOpen);
+  const [offset, setOffset] = useState(0);
   const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + Math.max(offset, sizes.tabBar + spacing.lg);
 
   const showToast = useCallback((message, { isError = false } = {}) => {
     setToast({ message, isError, isOpen: true });
@@ -26,29 +29,30 @@ export function ToastProvider({ children }) {
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ translateY: (progress.get() - 1) * spacing.lg }],
+    transform: [{ translateY: (1 - progress.get()) * spacing.lg }],
   }));
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastOffsetContext value={setOffset}>{children}</ToastOffsetContext>
       {isMounted && (
-        <Animated.View style={[styles.toast, { top: insets.top + spacing.sm }, animatedStyle]}>
-          <Icon
-            name={toast.isError ? 'alert-circle' : 'check-circle'}
-            color={toast.isError ? 'error' : 'success'}
-          />
-          <Text variant="button">{toast.message}</Text>
-        </Animated.View>
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.anchor, { bottom }]}>
+          <Animated.View style={[styles.toast, animatedStyle]}>
+            <Icon
+              name={toast.isError ? 'alert-circle' : 'check-circle'}
+              color={toast.isError ? 'error' : 'success'}
+            />
+            <Text variant="button">{toast.message}</Text>
+          </Animated.View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
+  anchor: { position: 'absolute', width: '100%', alignItems: 'center', pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -59,8 +63,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.accentBorder,
     borderRadius: radii.panel,
-    backgroundColor: colors.raised,
-    boxShadow: `0 4px 24px 12px ${colors.backdrop}`,
-    pointerEvents: 'none',
+    backgroundColor: colors.accentTint,
+    boxShadow: `0 4px 16px ${colors.backdrop}`,
   },
 });

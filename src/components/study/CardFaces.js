@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -42,16 +42,26 @@ export function CardFront({ card, onPress }) {
   );
 }
 
+/** A long question is shortened until it is tapped, so that the answer starts on screen. */
+function Question({ text }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Pressable accessible={false} onPress={() => setIsExpanded(!isExpanded)}>
+      <Text color="accentText" isCentered numberOfLines={isExpanded ? undefined : 3}>
+        {text}
+      </Text>
+    </Pressable>
+  );
+}
+
 export function CardBack({ card }) {
   return (
     <ScrollView contentContainerStyle={styles.face} alwaysBounceVertical={false} tabIndex={0}>
-      <Text color="accentText" isCentered>
-        {card.front}
-      </Text>
+      <Question text={card.front} />
       <View style={styles.divider} />
       <MainText text={card.back} />
       {card.imageId && <StoredImage id={card.imageId} />}
-      {card.notes && (
+      {Boolean(card.notes) && (
         <Column gap="xs" style={styles.notes}>
           <Text variant="label" color="accentText">
             Notes

@@ -14,51 +14,59 @@ import { RATINGS } from '../../lib/scheduling/scheduler';
 import { colors, durations } from '../../theme';
 
 const PARTICLE_COUNT = 32;
+const BURST_RADIUS = { x: 190, y: 100 };
 
 function createParticles() {
-  return range(PARTICLE_COUNT).map((index) => ({
-    color: colors[RATINGS[index % RATINGS.length]],
-    left: `${(index / PARTICLE_COUNT) * 100}%`,
-    startY: random(-160, -20),
-    fallDistance: random(260, 520),
-    driftDistance: random(-40, 40),
-    rotationDegrees: random(-540, 540),
-  }));
+  return range(PARTICLE_COUNT).map((index) => {
+    const angle = (index / PARTICLE_COUNT) * 2 * Math.PI;
+    const radiusFraction = random(0.6, 1);
+    return {
+      color: colors[RATINGS[index % RATINGS.length]],
+      endX: Math.cos(angle) * BURST_RADIUS.x * radiusFraction,
+      endY: Math.sin(angle) * BURST_RADIUS.y * radiusFraction,
+      rotationDegrees: random(-540, 540),
+    };
+  });
 }
 
-function Particle({ progress, color, left, startY, fallDistance, driftDistance, rotationDegrees }) {
+function Particle({ progress, color, endX, endY, rotationDegrees }) {
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.7, 1], [1, 1, 0]),
+    opacity: interpolate(progress.get(), [0, 0.9, 1], [1, 1, 0]),
     transform: [
-      { translateX: progress.get() * driftDistance },
-      { translateY: startY + progress.get() * fallDistance },
+      { translateX: progress.get() * endX },
+      { translateY: progress.get() * endY },
       { rotate: `${progress.get() * rotationDegrees}deg` },
     ],
   }));
-  return (
-    <Animated.View style={[styles.particle, { left, backgroundColor: color }, animatedStyle]} />
-  );
+  return <Animated.View style={[styles.particle, { backgroundColor: color }, animatedStyle]} />;
 }
 
+/** A burst from the centre of its parent. Later siblings are drawn over it. */
 export function Confetti() {
   const [particles] = useState(createParticles);
   const progress = useSharedValue(0);
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: durations.confetti, easing: Easing.out(Easing.quad) }));
+    progress.set(withTiming(1, { duration: durations.confetti, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
 
   if (useReducedMotion()) return null;
   return (
     <View aria-hidden style={styles.container}>
-      {particles.map((particle) => (
-        <Particle key={particle.left} progress={progress} {...particle} />
+      {particles.map((particle, index) => (
+        <Particle key={index} progress={progress} {...particle} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   particle: { position: 'absolute', width: 7, height: 12, borderRadius: 2 },
 });

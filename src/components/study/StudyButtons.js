@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useHasDelayElapsed } from '../../hooks/useTimers';
 import { RATINGS } from '../../lib/scheduling/scheduler';
 import { formatInterval } from '../../lib/scheduling/timeLabels';
-import { colors, durations, getTintStyle, maxFontScales, radii, spacing } from '../../theme';
+import { colors, durations, getTintStyle, maxFontScales, radii, sizes, spacing } from '../../theme';
 import { Row, Text, Touchable } from '../ui';
 import { RATING_LABELS } from './ratingLabels';
 
@@ -54,7 +54,7 @@ export function RatingButtons({ outcomes, onRate }) {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 64,
+    minHeight: sizes.studyButton,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.xs,

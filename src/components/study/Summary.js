@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useStudyPlan } from '../../hooks/useDecks';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -48,7 +48,10 @@ export function Summary({ summary, deckId, error, onUndo }) {
     <Screen footer={footer}>
       <Column gap="xl" style={styles.body}>
         <Column gap="sm">
-          <Illustration icon="check" />
+          <View>
+            <Confetti />
+            <Illustration icon="check" />
+          </View>
           <Intro
             title="Session complete"
             message={plan && describeNextStudy(plan, now)}
@@ -71,7 +74,6 @@ export function Summary({ summary, deckId, error, onUndo }) {
           <RatingBreakdown ratingCounts={summary.ratingCounts} />
         </Column>
       </Column>
-      <Confetti />
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function Banner({ tone = 'info', icon, title, message, action }) {
           {message}
         </Text>
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 }
@@ -45,4 +45,5 @@ export function ErrorBanner({ error, messagesByStatus }) {
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderWidth: 1, borderRadius: radii.row },
   texts: { flex: 1 },
+  action: { marginHorizontal: -spacing.md },
 });

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { colors, gradients } from '../../theme';
+import { colors, gradients, markSizes } from '../../theme';
 
 const KEYHOLE_PATH =
   'M55 35a9 9 0 0 0-4.4 16.85L48.5 64a2 2 0 0 0 2 2.3h9a2 2 0 0 0 2-2.3l-2.1-12.15A9 9 0 0 0 55 35Z';
@@ -10,7 +10,7 @@ const KEYHOLE_PATH =
 export function BrandMark({ size }) {
   const gradientId = useId();
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+    <Svg width={markSizes[size]} height={markSizes[size]} viewBox="0 0 100 100" aria-hidden>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
           <Stop offset="0" stopColor={gradients.heroBar[1]} />

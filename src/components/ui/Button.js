@@ -20,6 +20,12 @@ const VARIANTS = {
   muted: { color: 'secondaryText' },
 };
 
+// A disabled label stays readable, because it can say why the button is disabled.
+const DISABLED_VARIANTS = {
+  filled: { color: 'secondaryText', style: { backgroundColor: colors.panel } },
+  link: { ...VARIANTS.link, color: 'secondaryText' },
+};
+
 export function Button({
   label,
   icon,
@@ -28,13 +34,15 @@ export function Button({
   isDisabled = false,
   ...props
 }) {
-  const { color, style } = VARIANTS[variant];
+  const { color, style } = isDisabled
+    ? (DISABLED_VARIANTS[variant] ?? DISABLED_VARIANTS.filled)
+    : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      style={[styles.control, styles.button, style, isDisabled && styles.disabled]}
+      style={[styles.control, styles.button, style]}
       {...props}
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}

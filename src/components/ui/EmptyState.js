@@ -4,11 +4,13 @@ import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Column } from './layout';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 import { describeError } from '../../lib/errorMessages';
 import { spacing } from '../../theme';
 
 /** `children` are the actions. */
 export function EmptyState({ icon, title, message, children }) {
+  const messageVariant = useIsCompact() ? 'secondary' : 'body';
   return (
     <Column gap="lg" style={styles.container}>
       <Illustration icon={icon} />
@@ -16,7 +18,7 @@ export function EmptyState({ icon, title, message, children }) {
         <Text variant="heading" role="heading" isCentered>
           {title}
         </Text>
-        <Text color="secondaryText" isCentered>
+        <Text variant={messageVariant} color="secondaryText" isCentered>
           {message}
         </Text>
       </Column>

@@ -4,6 +4,7 @@ import { IconButton } from './Button';
 import { Column, Row } from './layout';
 import { goBack } from './navigation';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 import { maxFontScales, sizes, spacing } from '../../theme';
 
 /** The top bar of a pushed screen. `action` is an optional button; a null `onBack` hides Back. */
@@ -26,7 +27,12 @@ export function Header({ title, subtitle, action, onBack = goBack }) {
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="caption" isCentered numberOfLines={1}>
+          <Text
+            variant="caption"
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.display}
+          >
             {subtitle}
           </Text>
         )}
@@ -46,13 +52,14 @@ export function TabHeader({ title }) {
 
 /** A screen's large title, with an optional sentence below it. */
 export function Intro({ title, message, isCentered }) {
+  const messageVariant = useIsCompact() ? 'secondary' : 'body';
   return (
     <Column gap="sm">
       <Text variant="title" role="heading" isCentered={isCentered}>
         {title}
       </Text>
       {Boolean(message) && (
-        <Text color="secondaryText" isCentered={isCentered}>
+        <Text variant={messageVariant} color="secondaryText" isCentered={isCentered}>
           {message}
         </Text>
       )}
@@ -64,5 +71,5 @@ const styles = StyleSheet.create({
   header: { marginHorizontal: -spacing.md, paddingVertical: spacing.sm },
   tabHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   titles: { flex: 1 },
-  action: { minWidth: sizes.touchTarget },
+  action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
 });

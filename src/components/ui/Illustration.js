@@ -1,5 +1,5 @@
 import { useId } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, {
   Circle,
   Defs,
@@ -13,6 +13,7 @@ import Svg, {
 } from 'react-native-svg';
 
 import { Icon } from './Icon';
+import { useIsCompact } from './useIsCompact';
 import { colors, gradients, sizes } from '../../theme';
 
 const SPARKLE_PATH = 'M0-6Q1-1 6 0Q1 1 0 6Q-1 1-6 0Q-1-1 0-6Z';
@@ -44,7 +45,7 @@ function SideCard({ transform }) {
 /** A fan of three cards. The front one shows the Feather `icon`, or `children`. */
 export function Illustration({ icon, children }) {
   const id = useId();
-  const height = useWindowDimensions().height < sizes.compactHeight ? 104 : 176;
+  const height = useIsCompact() ? sizes.compactIllustration : sizes.illustration;
   return (
     <View aria-hidden style={styles.container}>
       <Svg width={height * 1.5} height={height} viewBox="0 0 240 160">

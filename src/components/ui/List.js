@@ -36,7 +36,7 @@ export function ListRow({
     <Container onPress={onPress} style={styles.row} {...props}>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'accentText'} />}
       <View style={styles.texts}>
-        <Text variant="button" color={isDestructive ? 'error' : 'text'}>
+        <Text variant="button" color={isDestructive ? 'error' : 'text'} numberOfLines={3}>
           {label}
         </Text>
         {Boolean(description) && <Text variant="secondary">{description}</Text>}

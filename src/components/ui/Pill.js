@@ -19,6 +19,7 @@ export function Pill({ label, icon, color }) {
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,

@@ -1,13 +1,20 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, contentColumn, sizes, spacing } from '../../theme';
+import { useIsCompact } from './useIsCompact';
+import { useToastOffset } from '../../hooks/useToast';
+import { applyOpacity, colors, contentColumn, sizes, spacing } from '../../theme';
+
+const FADE_COLORS = [applyOpacity(colors.page, 0), colors.page];
 
 /**
  * A fixed header, scrolling content and a footer that stays above the keyboard, within the safe
  * area. Set `isScrollable` to false if the content is a list or scrolls by itself.
+ *
+ * Put the error of a submission in the footer, where it is visible at any scroll position.
  */
 export function Screen({
   header,
@@ -22,6 +29,8 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const column = [contentColumn, { maxWidth }];
+  const gap = useIsCompact() ? spacing.lg : spacing.xl;
+  useToastOffset(footerHeight);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
@@ -31,7 +40,8 @@ export function Screen({
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={[column, styles.scrollContent]}
+          contentContainerStyle={[column, styles.scrollContent, { gap }]}
+          tabIndex={0}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -40,9 +50,11 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView
+          enabled={isScrollable}
           offset={{ opened: bottomInset }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
+          <LinearGradient colors={FADE_COLORS} style={styles.fade} />
           <View style={[column, styles.footer]}>{footer}</View>
         </KeyboardStickyView>
       )}
@@ -59,5 +71,12 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   fixedContent: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    width: '100%',
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, backgroundColor: colors.page },
 });

@@ -6,8 +6,14 @@ import { Icon } from './Icon';
 import { INPUT_PROPS, inputStyles } from './inputStyles';
 import { sizes, spacing } from '../../theme';
 
-export function SearchField({ label, value, onChangeText, ...inputProps }) {
+export function SearchField({ label, value, onChangeText, onFocusChange, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocusChange(hasFocus) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
   return (
     <View style={[inputStyles.frame, styles.frame, isFocused && inputStyles.focusedFrame]}>
       <Icon name="search" />
@@ -17,8 +23,8 @@ export function SearchField({ label, value, onChangeText, ...inputProps }) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

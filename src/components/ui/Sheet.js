@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -45,7 +45,7 @@ function SheetSurface({ title, progress, onClose, children }) {
         <View collapsable={false}>
           <View style={styles.handle} />
           <View style={styles.titleRow}>
-            <Text variant="heading" role="heading" numberOfLines={3}>
+            <Text variant="heading" role="heading" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton label="Close" icon="x" variant="muted" onPress={onClose} />
@@ -63,6 +63,7 @@ export function SheetBody({ footer, children }) {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
+        tabIndex={0}
         contentContainerStyle={styles.content}
       >
         {children}
@@ -78,8 +79,15 @@ export function SheetBody({ footer, children }) {
  */
 export function Sheet({ sheet, ...surfaceProps }) {
   const { isMounted, progress } = useTransitionProgress(sheet.isOpen);
+  const insets = useSafeAreaInsets();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useModalBehavior(sheet.isOpen, sheet.close);
+
+  // A tap that is meant to hide the keyboard must not discard what was typed.
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else sheet.close();
+  }
 
   if (!isMounted) return null;
   return (
@@ -91,10 +99,14 @@ export function Sheet({ sheet, ...surfaceProps }) {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={sheet.close}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.container}
+        >
           <SheetSurface progress={progress} onClose={sheet.close} {...surfaceProps} />
         </KeyboardAvoidingView>
       </Animated.View>
@@ -125,11 +137,12 @@ const styles = StyleSheet.create({
   },
   titleRow: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     padding: spacing.xs,
     paddingLeft: spacing.lg,
   },
+  title: { marginVertical: spacing.sm },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

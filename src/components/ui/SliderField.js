@@ -47,7 +47,8 @@ export function SliderField({
           onPress={() => onChange(value - 1)}
         />
         <Slider
-          aria-label={label}
+          // Only React Native's core components translate aria-label for the native view.
+          accessibilityLabel={label}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}

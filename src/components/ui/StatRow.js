@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
-import { colors, spacing } from '../../theme';
+import { colors, maxFontScales, spacing } from '../../theme';
 
 /** @param {{stats: {label: string, value: string, color?: string}[]}} props */
 export function StatRow({ stats }) {
@@ -18,7 +18,7 @@ export function StatRow({ stats }) {
           <Text variant="heading" color={color} isCentered isTabular>
             {value}
           </Text>
-          <Text variant="caption" isCentered>
+          <Text variant="caption" isCentered maxFontSizeMultiplier={maxFontScales.display}>
             {label}
           </Text>
         </View>
@@ -28,7 +28,7 @@ export function StatRow({ stats }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  stat: { flex: 1, gap: spacing.xs },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.md },
+  stat: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });

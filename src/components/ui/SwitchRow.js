@@ -3,16 +3,16 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { ListRow } from './List';
 import { useHaptics } from '../../hooks/useHaptics';
-import { colors, durations, radii, spacing } from '../../theme';
+import { colors, durations, feedback, radii, spacing } from '../../theme';
 
 const THUMB_SIZE = 20;
 
-function SwitchTrack({ isOn }) {
+function SwitchTrack({ isOn, isDisabled }) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_SIZE : 0, { duration: durations.overlay }) }],
   }));
   return (
-    <View style={[styles.track, isOn && styles.activeTrack]}>
+    <View style={[styles.track, isOn && styles.activeTrack, isDisabled && styles.disabledTrack]}>
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
@@ -31,7 +31,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }) {
     <ListRow
       role="switch"
       aria-checked={isOn}
-      accessory={<SwitchTrack isOn={isOn} />}
+      accessory={<SwitchTrack isOn={isOn} isDisabled={rowProps.disabled} />}
       onPress={toggleValue}
       {...rowProps}
     />
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inputBorder,
   },
   activeTrack: { backgroundColor: colors.accent },
+  disabledTrack: { opacity: feedback.disabledOpacity },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

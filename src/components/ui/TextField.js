@@ -61,6 +61,7 @@ export function TextField({
         <TextInput
           ref={ref}
           aria-label={label}
+          accessibilityHint={error?.message ?? hint}
           value={value}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
@@ -102,5 +103,9 @@ export function PasswordField({ isNew = false, ...props }) {
 const styles = StyleSheet.create({
   labelRow: { justifyContent: 'space-between' },
   invalidFrame: { borderColor: colors.error },
-  multiline: { minHeight: sizes.touchTarget * 2, verticalAlign: 'top' },
+  multiline: {
+    minHeight: sizes.touchTarget * 2,
+    maxHeight: sizes.multilineMaxHeight,
+    verticalAlign: 'top',
+  },
 });

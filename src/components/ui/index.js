@@ -28,3 +28,4 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { PasswordField, TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { useIsCompact } from './useIsCompact';

@@ -8,7 +8,7 @@ import { Column, Row, Text } from '../ui';
 
 // Indexed by score.
 const LEVELS = [
-  { label: `${MIN_ENCRYPTION_PASSWORD_LENGTH} characters or more. Try a few random words.` },
+  { label: `${MIN_ENCRYPTION_PASSWORD_LENGTH}+ characters. Try a few random words.` },
   { label: 'Weak: easy to guess', color: 'again' },
   { label: 'Fair: another word would help', color: 'hard' },
   { label: 'Good', color: 'easy' },

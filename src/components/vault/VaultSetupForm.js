@@ -13,6 +13,7 @@ export function VaultSetupForm({ secondaryAction }) {
   const createVault = useCreateVault();
   const footer = (
     <>
+      <ErrorBanner error={createVault.error} />
       <Checkbox
         control={form.control}
         name="isAcknowledged"
@@ -32,7 +33,6 @@ export function VaultSetupForm({ secondaryAction }) {
         title="Lock your cards"
         message="This second password encrypts your cards on your phone, so not even we can read them."
       />
-      <ErrorBanner error={createVault.error} />
       <NewPasswordFields form={form} label="Encryption password" />
       <Banner
         tone="warning"

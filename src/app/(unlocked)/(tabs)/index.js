@@ -55,13 +55,13 @@ export default function HomeScreen() {
           {
             icon: 'zap',
             label: 'Generate with AI',
-            description: 'Describe a topic, then review the draft',
+            description: 'Get a draft on any topic',
             onPress: () => router.push('/generate'),
           },
           {
             icon: 'download',
             label: 'Import file',
-            description: 'From Hushcards, Anki, Quizlet or CSV',
+            description: 'Hushcards, Anki, Quizlet or CSV',
             onPress: () => router.push('/import'),
           },
         ]}
