@@ -1,11 +1,6 @@
 import { test } from './support/fixtures';
 import { findHeading, scrollTo } from './support/locators';
-import {
-  corruptCard,
-  createUnusualDeck,
-  LONG_DECK_NAME,
-  UNUSUAL_CARDS,
-} from './support/sampleCards';
+import { createUnusualDeck, LONG_DECK_NAME, UNUSUAL_CARDS } from './support/sampleCards';
 import { deleteDeck, listDecks } from '../../src/lib/cards/decks';
 import { syncRows } from '../../src/lib/sync/syncRows';
 import { corruptCard, createTestCard } from '../../test-support/builders';

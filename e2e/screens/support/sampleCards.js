@@ -1,6 +1,3 @@
-import { getCardRow } from '../../../src/db/cards';
-import { saveLocalRows } from '../../../src/db/syncedRows';
-import { CARDS } from '../../../src/db/tables';
 import { createCard } from '../../../src/lib/cards/cards';
 import { createDeck } from '../../../src/lib/cards/decks';
 import { MAX_CARD_SIDE_LENGTH } from '../../../src/lib/cards/schemas';
@@ -75,13 +72,5 @@ export async function createMountainDeck(store, base64) {
     back: 'Mount Fuji',
     notes: '3,776 m. It last erupted in 1707.',
     image: { base64 },
-  });
-}
-
-/** Swaps the ciphertext of the two sides, so that neither decrypts. */
-export function corruptCard(store, id) {
-  return store.database.runTransaction(async (transaction) => {
-    const row = await getCardRow(transaction, id);
-    await saveLocalRows(transaction, CARDS, [{ ...row, front: row.back, back: row.front }]);
   });
 }
