@@ -95,6 +95,12 @@ test.each([
   expect(parseTextDeck(text, options).cards).toEqual([DOG]);
 });
 
+test('row numbers stay exact in a long file with CRLF', () => {
+  const { skippedRows } = parseTextDeck(`${'perro,"dog\r\nhound"\r\n'.repeat(20_000)}gato`);
+
+  expect(skippedRows).toMatchObject([{ rowNumber: 20_001 }]);
+});
+
 test('parseTextDeckAsync equals parseTextDeck', async () => {
   const text = 'perro,"dog\nhound"\ngato\n'.repeat(3000);
 

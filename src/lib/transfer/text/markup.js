@@ -1,6 +1,7 @@
 /** The markup in Anki's fields: HTML, and `[sound:file]` references. */
 import { Parser } from 'htmlparser2';
 
+const MARKUP_START_PATTERN = /[[<&\u00A0]/;
 const SOUND_PATTERN = /\[sound:[^[\]]+\]/g;
 const MEDIA_TAG_PATTERN = /<(?:img|audio|video|object|embed|svg)\b/gi;
 
@@ -42,11 +43,13 @@ function convertHtmlToText(html) {
 }
 
 export function convertToPlainText(field, isHtml) {
-  const text = isHtml && /[<&\u00A0]/.test(field) ? convertHtmlToText(field) : field;
+  if (!MARKUP_START_PATTERN.test(field)) return field;
+  const text = isHtml ? convertHtmlToText(field) : field;
   return text.replace(SOUND_PATTERN, '').trim();
 }
 
 export function countMedia(field, isHtml) {
+  if (!MARKUP_START_PATTERN.test(field)) return 0;
   const countMatches = (pattern) => field.match(pattern)?.length ?? 0;
   return countMatches(SOUND_PATTERN) + (isHtml ? countMatches(MEDIA_TAG_PATTERN) : 0);
 }

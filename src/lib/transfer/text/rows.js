@@ -6,6 +6,8 @@ import { escapeRegExp } from 'es-toolkit';
 import Papa from 'papaparse';
 
 const WINDOW_LENGTH = 4096;
+// papaparse scans the whole window at each error, and such rows tend to follow each other.
+const WINDOW_LENGTH_AFTER_ERROR = 64;
 
 /** papaparse takes the quotation marks in `a, "b, c"` literally, because of the space. */
 function removeSpacesBeforeQuotedFields(text, delimiter) {
@@ -57,7 +59,8 @@ export function* readRows(rawText, delimiter) {
     const end = text.indexOf('\n', Math.min(offset + windowLength, text.length - 1)) + 1;
     const { rows, length, errorCode } = parseWindow(text.slice(offset, end), delimiter);
     const isRowCut = length === 0 && errorCode === 'MissingQuotes' && end < text.length;
-    windowLength = isRowCut ? windowLength * 2 : WINDOW_LENGTH;
+    if (isRowCut) windowLength *= 2;
+    else windowLength = errorCode ? WINDOW_LENGTH_AFTER_ERROR : WINDOW_LENGTH;
 
     yield* rows;
     offset += length;

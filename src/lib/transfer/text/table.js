@@ -5,9 +5,22 @@ import { extractDirectives } from './directives';
 import { readRows } from './rows';
 import { chooseSeparator } from './separator';
 
-/** Files that were joined together have a byte order mark at the start of each part. */
-function normalizeLines(text) {
-  return `${text.replace(/\r\n?/g, '\n').replace(/^\uFEFF+/gm, '')}\n`;
+const NORMALIZATION_SLICE_LENGTH = 250_000;
+
+/** Yields between slices, and returns `text` in the form that readRows takes. */
+function* normalizeLines(text) {
+  const slices = [];
+  let offset = 0;
+  while (offset < text.length) {
+    const lineFeedIndex = text.indexOf('\n', offset + NORMALIZATION_SLICE_LENGTH);
+    const end = lineFeedIndex < 0 ? text.length : lineFeedIndex + 1;
+    const slice = text.slice(offset, end).replace(/\r\n?/g, '\n');
+    // Files that were joined together have a byte order mark at the start of each part.
+    slices.push(slice.replace(/^\uFEFF+/gm, ''));
+    offset = end;
+    yield;
+  }
+  return [...slices, '\n'].join('');
 }
 
 function readColumnNames(columnsLine, separator) {
@@ -27,7 +40,7 @@ function findSkipReason({ rowNumber, fields }, headerRow) {
  * the `columns` that have a name or content, without Anki's metadata columns.
  */
 export function* readTable(text, options) {
-  const { directives, body } = extractDirectives(normalizeLines(text));
+  const { directives, body } = extractDirectives(yield* normalizeLines(text));
   yield;
   const { separator, isSeparatorAmbiguous = false } = options.separator
     ? options
