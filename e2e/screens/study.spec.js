@@ -32,7 +32,7 @@ test('long, CJK, right-to-left and emoji cards', async ({ page, captureState }) 
   await captureState('home-all-done', findHeading(page, 'All done for now'));
 
   await pressButton(page, /^Languages/);
-  await captureState('deck-nothing-due', findButton(page, 'Study'));
+  await captureState('deck-nothing-due', findText(page, /^Next review/));
 
   await pressButton(page, 'Study');
   await captureState('study-nothing-due', findHeading(page, 'Nothing due'));

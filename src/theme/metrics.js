@@ -22,7 +22,7 @@ export const imageAspectRatio = 3 / 2;
 
 export const markSizes = { sm: 40, md: 96, lg: 120 };
 
-export const iconSizes = { sm: 14, md: 18, lg: 22, xl: 30 };
+export const iconSizes = { sm: 14, md: 18, lg: 22, xl: 30, xxl: 40 };
 
 export const durations = {
   flipHalf: 120,

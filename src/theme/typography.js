@@ -26,4 +26,4 @@ export const typography = {
 };
 
 /** Caps on the system's text size, for display text and bars that cannot grow further. */
-export const maxFontScales = { display: 1.4, body: 2 };
+export const maxFontScales = { display: 1.4, heading: 1.8, body: 2 };

@@ -47,7 +47,7 @@ function DestinationForm({ draft, onSaved }) {
                 key={deck.id}
                 icon={deck.icon}
                 label={deck.name}
-                value={formatCount(deck.totalCount, 'card')}
+                description={formatCount(deck.totalCount, 'card')}
                 disabled={saveDraft.isPending}
                 onPress={() => saveDraft.mutate({ deckId: deck.id }, { onSuccess: onSaved })}
               />

@@ -41,8 +41,8 @@ export function DraftReview({ draft, onChange }) {
       }
     >
       <Column gap="sm">
-        <Row gap="none" style={styles.selectionRow}>
-          <Column gap="none" fills>
+        <Row gap="none" wraps style={styles.selectionRow}>
+          <Column gap="none">
             <Text variant="bodyStrong" aria-live="polite">
               {checkedCount} of {draft.cards.length} selected
             </Text>
@@ -74,5 +74,9 @@ export function DraftReview({ draft, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  selectionRow: { marginRight: -spacing.lg, marginBottom: spacing.xs },
+  selectionRow: {
+    justifyContent: 'space-between',
+    marginRight: -spacing.lg,
+    marginBottom: spacing.xs,
+  },
 });

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { spacing } from '../../theme';
+import { maxFontScales, spacing } from '../../theme';
 import { StreakPill } from '../progress/StreakPill';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { Column, IconButton, Row, Text } from '../ui';
@@ -18,11 +18,13 @@ export function HomeHeader({ syncStatus, onAdd }) {
   return (
     <Row gap="sm" style={styles.header}>
       <Column gap="none" fills>
-        <Text variant="heading" role="heading">
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={maxFontScales.display}>
           {getGreeting(now)}
         </Text>
         <View style={styles.subtitle}>
-          <Text variant="secondary">{format(now, 'EEE, MMM d')}</Text>
+          <Text variant="secondary" maxFontSizeMultiplier={maxFontScales.display}>
+            {format(now, 'EEE, MMM d')}
+          </Text>
           {syncStatus && <SyncIndicator status={syncStatus} />}
         </View>
       </Column>

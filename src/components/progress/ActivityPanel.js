@@ -62,15 +62,15 @@ export function ActivityPanel({ weeks }) {
           </Row>
         ))}
       </Column>
-      <Row gap="xs" aria-hidden>
-        <Column fills>
-          <Text variant="caption">Last {weeks.length} weeks</Text>
-        </Column>
-        <Text variant="caption">Less</Text>
-        {heatmapColors.map((color) => (
-          <View key={color} style={[styles.swatch, { backgroundColor: color }]} />
-        ))}
-        <Text variant="caption">More</Text>
+      <Row gap="xs" wraps aria-hidden style={styles.legend}>
+        <Text variant="caption">Last {weeks.length} weeks</Text>
+        <Row gap="xs">
+          <Text variant="caption">Less</Text>
+          {heatmapColors.map((color) => (
+            <View key={color} style={[styles.swatch, { backgroundColor: color }]} />
+          ))}
+          <Text variant="caption">More</Text>
+        </Row>
       </Row>
     </Panel>
   );
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
   weekday: { width: spacing.lg },
   cell: { flex: 1, aspectRatio: 1, borderRadius: radii.mark },
   today: { boxShadow: `inset 0 0 0 1.5px ${colors.text}` },
+  legend: { justifyContent: 'space-between' },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: radii.mark / 2 },
 });

@@ -13,12 +13,13 @@ import Svg, {
 } from 'react-native-svg';
 
 import { formatPercent } from '../../lib/text';
-import { colors, spacing, typography } from '../../theme';
+import { colors, maxFontScales, spacing, typography } from '../../theme';
 import { Row, Text } from '../ui';
 
 const HEIGHT = 136;
 const AXIS_WIDTH = 44;
 const MARGIN = spacing.sm;
+const LEGEND_PROPS = { variant: 'caption', maxFontSizeMultiplier: maxFontScales.display };
 
 function describeWeeks(measuredWeeks) {
   const entries = measuredWeeks.map(
@@ -91,11 +92,11 @@ export function RecallChart({ weeks, targetRetention }) {
         ))}
       </Svg>
       <Row style={styles.legend}>
-        <Text variant="caption">{format(weeks[0].days[0].start, 'MMM d')}</Text>
-        <Text variant="caption" color="accentText">
+        <Text {...LEGEND_PROPS}>{format(weeks[0].days[0].start, 'MMM d')}</Text>
+        <Text {...LEGEND_PROPS} color="accentText">
           - - Target {formatPercent(targetRetention)}
         </Text>
-        <Text variant="caption">Now</Text>
+        <Text {...LEGEND_PROPS}>Now</Text>
       </Row>
     </View>
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { useStreak } from '../../hooks/useProgress';
-import { iconSizes, spacing } from '../../theme';
+import { iconSizes, maxFontScales, spacing } from '../../theme';
 import { Text, Touchable } from '../ui';
 import { FlameIcon } from './FlameIcon';
 
@@ -16,7 +16,12 @@ export function StreakPill() {
       style={styles.pill}
     >
       <FlameIcon size={iconSizes.lg} isLit={streak.hasStudiedToday} />
-      <Text variant="bodyStrong" color="streak" isTabular>
+      <Text
+        variant="bodyStrong"
+        color="streak"
+        isTabular
+        maxFontSizeMultiplier={maxFontScales.display}
+      >
         {streak.dayCount}
       </Text>
     </Touchable>

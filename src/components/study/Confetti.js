@@ -11,7 +11,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { RATINGS } from '../../lib/scheduling/scheduler';
-import { colors, durations } from '../../theme';
+import { colors, durations, sizes } from '../../theme';
+import { useIsCompact } from '../ui';
 
 const PARTICLE_COUNT = 32;
 const BURST_RADIUS = { x: 190, y: 100 };
@@ -44,6 +45,7 @@ function Particle({ progress, color, endX, endY, rotationDegrees }) {
 /** A burst from the centre of its parent. Later siblings are drawn over it. */
 export function Confetti() {
   const [particles] = useState(createParticles);
+  const isCompact = useIsCompact();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -52,7 +54,7 @@ export function Confetti() {
 
   if (useReducedMotion()) return null;
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, isCompact && styles.compact]}>
       {particles.map((particle, index) => (
         <Particle key={index} progress={progress} {...particle} />
       ))}
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  compact: { transform: [{ scale: sizes.compactIllustration / sizes.illustration }] },
   particle: { position: 'absolute', width: 7, height: 12, borderRadius: 2 },
 });

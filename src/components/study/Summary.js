@@ -23,6 +23,9 @@ import { describeNextStudy } from './nextStudy';
 import { RatingBreakdown } from './RatingBreakdown';
 import { TAP_GUARD_MS } from './StudyButtons';
 
+// Reserves the height of a line that is still loading.
+const BLANK_LINE = '\u00A0';
+
 export function Summary({ summary, deckId, error, onUndo }) {
   const plan = useStudyPlan(deckId).data;
   const now = useRuntime().clock.now();
@@ -54,7 +57,7 @@ export function Summary({ summary, deckId, error, onUndo }) {
           </View>
           <Intro
             title="Session complete"
-            message={plan && describeNextStudy(plan, now)}
+            message={plan ? describeNextStudy(plan, now) : BLANK_LINE}
             isCentered
           />
         </Column>

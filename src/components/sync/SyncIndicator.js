@@ -1,4 +1,5 @@
 import { formatNumber } from '../../lib/text';
+import { maxFontScales } from '../../theme';
 import { Icon, Row, Text } from '../ui';
 import { SYNC_PHASES } from './syncPhases';
 
@@ -8,7 +9,7 @@ export function SyncIndicator({ status: { phase, pendingCount } }) {
   return (
     <Row gap="xs">
       <Icon name={icon} size="sm" color={color} />
-      <Text variant="secondary">
+      <Text variant="secondary" maxFontSizeMultiplier={maxFontScales.display}>
         {showsCount ? `${label} · ${formatNumber(pendingCount)} pending` : label}
       </Text>
     </Row>

@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { describeError } from '../../lib/errorMessages';
-import { getTintStyle, radii, spacing } from '../../theme';
+import { getTintStyle, maxFontScales, radii, spacing } from '../../theme';
 
 const TONES = {
   info: { color: 'accentText', defaultIcon: 'info' },
@@ -13,7 +13,7 @@ const TONES = {
   error: { color: 'again', defaultIcon: 'alert-circle' },
 };
 
-/** `action` is an optional Button. */
+/** `action` is an optional Button. The text size is capped, because a footer cannot scroll. */
 export function Banner({ tone = 'info', icon, title, message, action }) {
   const { color, defaultIcon } = TONES[tone];
 
@@ -25,10 +25,10 @@ export function Banner({ tone = 'info', icon, title, message, action }) {
     <Row role={tone === 'error' ? 'alert' : undefined} style={[styles.banner, getTintStyle(color)]}>
       <Icon name={icon ?? defaultIcon} color={color} />
       <View style={styles.texts}>
-        <Text variant="button" color={color}>
+        <Text variant="button" color={color} maxFontSizeMultiplier={maxFontScales.display}>
           {title}
         </Text>
-        <Text variant="secondary" color="text">
+        <Text variant="secondary" color="text" maxFontSizeMultiplier={maxFontScales.display}>
           {message}
         </Text>
       </View>

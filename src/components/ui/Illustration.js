@@ -45,7 +45,8 @@ function SideCard({ transform }) {
 /** A fan of three cards. The front one shows the Feather `icon`, or `children`. */
 export function Illustration({ icon, children }) {
   const id = useId();
-  const height = useIsCompact() ? sizes.compactIllustration : sizes.illustration;
+  const isCompact = useIsCompact();
+  const height = isCompact ? sizes.compactIllustration : sizes.illustration;
   return (
     <View aria-hidden style={styles.container}>
       <Svg width={height * 1.5} height={height} viewBox="0 0 240 160">
@@ -71,7 +72,7 @@ export function Illustration({ icon, children }) {
         </G>
       </Svg>
       <View style={styles.emblem}>
-        {children ?? <Icon name={icon} size="xl" color="onAccent" />}
+        {children ?? <Icon name={icon} size={isCompact ? 'xl' : 'xxl'} color="onAccent" />}
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,20 @@ import { useToastOffset } from '../../hooks/useToast';
 import { applyOpacity, colors, contentColumn, sizes, spacing } from '../../theme';
 
 const FADE_COLORS = [applyOpacity(colors.page, 0), colors.page];
+const MAX_STICKY_FOOTER_FRACTION = 0.25;
+
+/**
+ * A tall footer above the keyboard would cover the focused field. The keyboard is dismissed when
+ * the footer becomes that tall, so that a new error in it is seen.
+ */
+function useFitsAboveKeyboard(footerHeight) {
+  const fitsAboveKeyboard =
+    footerHeight <= useWindowDimensions().height * MAX_STICKY_FOOTER_FRACTION;
+  useEffect(() => {
+    if (!fitsAboveKeyboard) Keyboard.dismiss();
+  }, [fitsAboveKeyboard]);
+  return fitsAboveKeyboard;
+}
 
 /**
  * A fixed header, scrolling content and a footer that stays above the keyboard, within the safe
@@ -30,6 +44,7 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const column = [contentColumn, { maxWidth }];
   const gap = useIsCompact() ? spacing.lg : spacing.xl;
+  const isFooterSticky = useFitsAboveKeyboard(footerHeight) && isScrollable;
   useToastOffset(footerHeight);
 
   return (
@@ -37,7 +52,7 @@ export function Screen({
       {header && <View style={column}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + spacing.xxl}
+          bottomOffset={(isFooterSticky ? footerHeight : 0) + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[column, styles.scrollContent, { gap }]}
@@ -50,7 +65,7 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView
-          enabled={isScrollable}
+          enabled={isFooterSticky}
           offset={{ opened: bottomInset }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >

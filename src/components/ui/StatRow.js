@@ -15,7 +15,13 @@ export function StatRow({ stats }) {
           aria-label={`${label}: ${value}`}
           style={[styles.stat, index > 0 && styles.divider]}
         >
-          <Text variant="heading" color={color} isCentered isTabular>
+          <Text
+            variant="heading"
+            color={color}
+            isCentered
+            isTabular
+            maxFontSizeMultiplier={maxFontScales.display}
+          >
             {value}
           </Text>
           <Text variant="caption" isCentered maxFontSizeMultiplier={maxFontScales.display}>

@@ -3,15 +3,18 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, maxFontScales, typography } from '../../theme';
 
 const SECONDARY_VARIANTS = ['secondary', 'caption', 'label'];
-const DISPLAY_VARIANTS = ['figure', 'title', 'heading'];
+const MAX_SCALES_BY_VARIANT = {
+  figure: maxFontScales.display,
+  title: maxFontScales.display,
+  heading: maxFontScales.heading,
+};
 
 /** `variant` is a key of `typography`, and `color` a key of `colors`. */
 export function Text({ variant = 'body', color, isCentered, isTabular, style, ...props }) {
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'secondaryText' : 'text';
-  const isDisplay = DISPLAY_VARIANTS.includes(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplay ? maxFontScales.display : maxFontScales.body}
+      maxFontSizeMultiplier={MAX_SCALES_BY_VARIANT[variant] ?? maxFontScales.body}
       style={[
         styles.text,
         typography[variant],

@@ -19,7 +19,7 @@ export const inputStyles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.input,
   },
-  focusedFrame: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  focusedFrame: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   input: {
     flex: 1,
     minWidth: 0,

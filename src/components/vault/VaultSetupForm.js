@@ -31,7 +31,7 @@ export function VaultSetupForm({ secondaryAction }) {
     <Screen header={<Header onBack={null} action={secondaryAction} />} footer={footer}>
       <Intro
         title="Lock your cards"
-        message="This second password encrypts your cards on your phone, so not even we can read them."
+        message="This second password encrypts your cards, so not even we can read them."
       />
       <NewPasswordFields form={form} label="Encryption password" />
       <Banner
