@@ -1,3 +1,5 @@
+import { truncate, writeFile } from 'node:fs/promises';
+
 import { respondWithError, suspendDatabase } from './support/faults';
 import { test } from './support/fixtures';
 import { findHeading, findSheet, scrollTo } from './support/locators';
@@ -11,8 +13,6 @@ import {
   openTab,
   pressButton,
 } from '../support/actions';
-
-import { truncate, writeFile } from 'node:fs/promises';
 
 const OVERSIZED_FILE_BYTES = 101 * 1024 * 1024;
 const CSV_TEXT = 'Front,Back,Notes\nlöyly,steam,From water on the stones\nkiuas,stove,\nvihta,,\n';
