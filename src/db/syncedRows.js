@@ -8,8 +8,10 @@ async function upsertRows(transaction, { name, columns }, rows) {
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
+  // jsonb parses each row once, instead of once per column.
   await transaction.runStatement(
-    `INSERT INTO ${name} (${columns.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true
+    `WITH incoming AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${name} (${columns.join()}) SELECT ${values.join()} FROM incoming WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
     [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   );

@@ -7,15 +7,8 @@ import {
   listDecks,
   updateDeck,
 } from '../lib/cards/decks';
-import { countCardsDoneToday, getStudyPlan } from '../lib/scheduling/studyPlan';
-
-async function readHomeOverview(store) {
-  return {
-    decks: await listDecks(store),
-    plan: await getStudyPlan(store),
-    doneCount: await countCardsDoneToday(store),
-  };
-}
+import { readHomeOverview } from '../lib/scheduling/homeOverview';
+import { getStudyPlan } from '../lib/scheduling/studyPlan';
 
 export function useHomeOverview() {
   return useLocalQuery(['home'], readHomeOverview, TIME_DEPENDENT);
