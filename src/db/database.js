@@ -6,8 +6,9 @@ const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
-  -- Ids are random, so a pulled page changes about 2,000 index pages. With the defaults, each page
-  -- would overflow the cache and run a checkpoint. All three limits are about 32 MB.
+  PRAGMA temp_store = MEMORY;
+  -- With the defaults, each bulk write would overflow the cache and run a checkpoint.
+  -- All three limits are about 32 MB.
   PRAGMA cache_size = -32000;
   PRAGMA wal_autocheckpoint = 8000;
   PRAGMA journal_size_limit = 32000000;

@@ -1,5 +1,20 @@
 /** The queries of review logs that export and import need. */
 
+/**
+ * Runs `callback` with the index that listReviewLogsOfCards needs. Only export reads logs by card,
+ * and a permanent index would double the writes of a first download.
+ */
+export async function withCardIdIndex(database, callback) {
+  await database.runScript(
+    'CREATE INDEX IF NOT EXISTS review_logs_by_card ON review_logs (cardId) WHERE deleted = 0',
+  );
+  try {
+    return await callback();
+  } finally {
+    await database.runScript('DROP INDEX IF EXISTS review_logs_by_card');
+  }
+}
+
 export function listReviewLogsOfCards(database, cardIds) {
   return database.queryRows(
     `SELECT cardId, rating, reviewedAt, elapsedDays, scheduledDays, prevState

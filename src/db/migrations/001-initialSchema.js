@@ -56,7 +56,6 @@ export const INITIAL_SCHEMA = `
   CREATE INDEX review_logs_by_time ON review_logs (reviewedAt, prevState, rating) WHERE deleted = 0;
   CREATE INDEX review_logs_of_new_cards ON review_logs (reviewedAt)
     WHERE deleted = 0 AND prevState = 'new';
-  CREATE INDEX review_logs_by_card ON review_logs (cardId) WHERE deleted = 0;
   CREATE INDEX review_logs_tombstones ON review_logs (updatedAt) WHERE deleted = 1;
 
   CREATE TABLE settings (

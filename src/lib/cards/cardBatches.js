@@ -2,6 +2,7 @@
 import { chunk } from 'es-toolkit';
 
 import { clearEncryptedFields, encryptRow } from './rowEncryption';
+import { generateRowId } from './rowIds';
 import { cardSchema } from './schemas';
 import { getNextTimestamp } from './store';
 import { getLastCreatedAt } from '../../db/cards';
@@ -11,6 +12,23 @@ import { createNewSchedule } from '../scheduling/scheduler';
 
 /** Cards processed between two database calls. Each call lets the screen update. */
 export const CARD_BATCH_SIZE = 250;
+
+function buildCardRow(store, card, { deckId, createdAt, now }) {
+  const { front, back, notes } = cardSchema.parse(card);
+  return encryptRow(store, 'card', {
+    id: generateRowId(store.crypto, createdAt),
+    deckId,
+    front,
+    back,
+    notes,
+    imageId: card.imageId,
+    createdAt,
+    updatedAt: now,
+    scheduleUpdatedAt: now,
+    deleted: false,
+    ...(card.schedule ?? createNewSchedule(now)),
+  });
+}
 
 /**
  * Adds cards to a deck and returns their ids. Each card's `createdAt` is `firstCreatedAt` plus its
@@ -24,19 +42,10 @@ export async function insertCards(store, transaction, { deckId, cards, firstCrea
     firstCreatedAt ?? getNextTimestamp(store, await getLastCreatedAt(transaction, deckId));
   const ids = [];
   for (const batch of chunk(cards, CARD_BATCH_SIZE)) {
-    const rows = batch.map((card, index) =>
-      encryptRow(store, 'card', {
-        id: store.crypto.generateUuid(),
-        deckId,
-        imageId: card.imageId,
-        createdAt: baseCreatedAt + ids.length + index,
-        updatedAt: now,
-        scheduleUpdatedAt: now,
-        deleted: false,
-        ...cardSchema.parse(card),
-        ...(card.schedule ?? createNewSchedule(now)),
-      }),
-    );
+    const rows = batch.map((card, index) => {
+      const createdAt = baseCreatedAt + ids.length + index;
+      return buildCardRow(store, card, { deckId, createdAt, now });
+    });
     await saveLocalRows(transaction, CARDS, rows);
     ids.push(...rows.map((row) => row.id));
   }

@@ -1,5 +1,6 @@
 import { CARD_BATCH_SIZE, insertCards, tombstoneCards } from './cardBatches';
 import { clearEncryptedFields, decryptRow, encryptRow } from './rowEncryption';
+import { generateRowId } from './rowIds';
 import { deckSchema, resolveDeckIcon } from './schemas';
 import { commitChange, getNextTimestamp } from './store';
 import { listCardRows } from '../../db/cards';
@@ -36,8 +37,8 @@ export async function getDeckName(store, id) {
 
 /** Adds a deck within `transaction` and returns its id. */
 export async function insertDeck(store, transaction, fields) {
-  const id = store.crypto.generateUuid();
   const now = store.clock.now();
+  const id = generateRowId(store.crypto, now);
   const deck = { ...deckSchema.parse(fields), id, createdAt: now, updatedAt: now, deleted: false };
   await saveLocalRows(transaction, DECKS, [encryptRow(store, 'deck', deck)]);
   return id;

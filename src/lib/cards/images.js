@@ -1,3 +1,4 @@
+import { generateRowId } from './rowIds';
 import { MAX_IMAGE_BYTES } from './schemas';
 import { CARD_IMAGES, getImageRow, insertImageRow } from '../../db/cardImages';
 import { enqueueRows } from '../../db/syncQueue';
@@ -14,7 +15,7 @@ async function insertImage(store, transaction, base64) {
   if (jpegBytes.length > MAX_IMAGE_BYTES) {
     throw new RangeError(`Image has ${jpegBytes.length} bytes; the limit is ${MAX_IMAGE_BYTES}`);
   }
-  const id = store.crypto.generateUuid();
+  const id = generateRowId(store.crypto, store.clock.now());
   const ciphertext = store.cipher.encryptBytes(jpegBytes, `image:${id}`);
   await storeImageCiphertext(store, transaction, id, ciphertext);
   return id;

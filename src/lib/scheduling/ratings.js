@@ -5,6 +5,7 @@ import { getCardRow, saveSchedule } from '../../db/cards';
 import { getReviewLog } from '../../db/reviewLogs';
 import { saveLocalRows } from '../../db/syncedRows';
 import { REVIEW_LOGS, SCHEDULE_FIELDS } from '../../db/tables';
+import { generateRowId } from '../cards/rowIds';
 import { commitChange, getNextTimestamp } from '../cards/store';
 
 /**
@@ -15,7 +16,7 @@ import { commitChange, getNextTimestamp } from '../cards/store';
 export function rateCard(store, card, rating) {
   const { schedule, elapsedDays, scheduledDays } = card.outcomes[rating];
   const reviewLog = {
-    id: store.crypto.generateUuid(),
+    id: generateRowId(store.crypto, store.clock.now()),
     cardId: card.id,
     rating: RATINGS.indexOf(rating) + 1,
     reviewedAt: schedule.lastReview,

@@ -4,7 +4,7 @@ import { createPayloadWriter } from './payload';
 import { isSupportedImage, recordSchema } from './records';
 import { isRequestError, NetworkError } from '../../api/errors';
 import { getImageRow } from '../../db/cardImages';
-import { listReviewLogsOfCards } from '../../db/reviewLogTransfer';
+import { listReviewLogsOfCards, withCardIdIndex } from '../../db/reviewLogTransfer';
 import { getSettings } from '../../db/settings';
 import { SCHEDULE_FIELDS } from '../../db/tables';
 import { listCards } from '../cards/cards';
@@ -74,15 +74,19 @@ export async function buildPayload(runtime, store, { deckId, includesProgress },
     writer.appendRecord({ ...record, image });
   }
 
-  for (const deck of decks) {
-    writer.appendRecord(recordSchema.parse({ ...deck, type: 'deck' }));
-    let page = [];
-    do {
-      page = await listCards(store, deck.id, { after: page.at(-1), limit: PAGE_SIZE });
-      const cards = includesProgress ? await addProgress(store, page) : page;
-      for (const card of cards) await appendCard(card);
-    } while (page.length === PAGE_SIZE);
+  async function appendDecks() {
+    for (const deck of decks) {
+      writer.appendRecord(recordSchema.parse({ ...deck, type: 'deck' }));
+      let page = [];
+      do {
+        page = await listCards(store, deck.id, { after: page.at(-1), limit: PAGE_SIZE });
+        const cards = includesProgress ? await addProgress(store, page) : page;
+        for (const card of cards) await appendCard(card);
+      } while (page.length === PAGE_SIZE);
+    }
   }
+
+  await (includesProgress ? withCardIdIndex(store.database, appendDecks) : appendDecks());
   if (!deckId) {
     const settings = await getSettings(store.database);
     writer.appendRecord(recordSchema.parse({ ...settings, type: 'settings' }));

@@ -3,6 +3,7 @@ import { chunk, groupBy, uniq } from 'es-toolkit';
 import { listReviewLogsAtTimes } from '../../db/reviewLogTransfer';
 import { saveLocalRows } from '../../db/syncedRows';
 import { REVIEW_LOGS } from '../../db/tables';
+import { generateRowId } from '../cards/rowIds';
 import { getNextTimestamp } from '../cards/store';
 
 const LOG_BATCH_SIZE = 1000;
@@ -20,7 +21,7 @@ export function createReviewLogImporter(store, transaction) {
   /** Returns null if the review is already stored on a live card. */
   function buildRow(log, storedLogs = []) {
     const storedLog = storedLogs.find(({ id }) => !matchedIds.has(id));
-    const id = storedLog?.id ?? store.crypto.generateUuid();
+    const id = storedLog?.id ?? generateRowId(store.crypto, store.clock.now());
     matchedIds.add(id);
     if (storedLog?.hasLiveCard) return null;
     return { ...log, id, updatedAt: getNextTimestamp(store, storedLog?.updatedAt), deleted: false };
