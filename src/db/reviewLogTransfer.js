@@ -1,5 +1,7 @@
 /** The queries of review logs that export and import need. */
 
+const HAS_LIVE_CARD = 'EXISTS (SELECT 1 FROM cards WHERE cards.id = cardId AND cards.deleted = 0)';
+
 /**
  * Runs `callback` with the index that listReviewLogsOfCards needs. Only export reads logs by card,
  * and a permanent index would double the writes of a first download.
@@ -28,10 +30,17 @@ export function listReviewLogsOfCards(database, cardIds) {
 export function listReviewLogsAtTimes(database, times) {
   return database.queryRows(
     `SELECT logs.id, logs.updatedAt, reviewedAt,
-       EXISTS (SELECT 1 FROM cards WHERE cards.id = cardId AND cards.deleted = 0) AS hasLiveCard
+       ${HAS_LIVE_CARD} AS hasLiveCard
      FROM json_each(?) AS times CROSS JOIN review_logs AS logs
        ON logs.deleted = 0 AND reviewedAt = times.value
      ORDER BY hasLiveCard`,
     [JSON.stringify(times)],
+  );
+}
+
+export function listReviewLogsOfDeletedCards(database) {
+  return database.queryRows(
+    `SELECT rating, reviewedAt, elapsedDays, scheduledDays, prevState FROM review_logs
+     WHERE review_logs.deleted = 0 AND NOT ${HAS_LIVE_CARD}`,
   );
 }

@@ -4,7 +4,11 @@ import { createPayloadWriter } from './payload';
 import { isSupportedImage, recordSchema } from './records';
 import { isRequestError, NetworkError } from '../../api/errors';
 import { getImageRow } from '../../db/cardImages';
-import { listReviewLogsOfCards, withCardIdIndex } from '../../db/reviewLogTransfer';
+import {
+  listReviewLogsOfCards,
+  listReviewLogsOfDeletedCards,
+  withCardIdIndex,
+} from '../../db/reviewLogTransfer';
 import { getSettings } from '../../db/settings';
 import { SCHEDULE_FIELDS } from '../../db/tables';
 import { listCards } from '../cards/cards';
@@ -48,6 +52,15 @@ async function addProgress(store, cards) {
   }));
 }
 
+async function buildSettingsRecord({ database }, includesProgress) {
+  const reviewLogs = includesProgress ? await listReviewLogsOfDeletedCards(database) : [];
+  return recordSchema.parse({
+    ...(await getSettings(database)),
+    type: 'settings',
+    reviewLogs: reviewLogs.length > 0 ? reviewLogs : null,
+  });
+}
+
 /**
  * Returns the `payload` of one deck, or of all decks and the settings if `deckId` is null, and its
  * `counts`. Records pass through import's schema, so import accepts every payload.
@@ -87,9 +100,6 @@ export async function buildPayload(runtime, store, { deckId, includesProgress },
   }
 
   await (includesProgress ? withCardIdIndex(store.database, appendDecks) : appendDecks());
-  if (!deckId) {
-    const settings = await getSettings(store.database);
-    writer.appendRecord(recordSchema.parse({ ...settings, type: 'settings' }));
-  }
+  if (!deckId) writer.appendRecord(await buildSettingsRecord(store, includesProgress));
   return { payload: writer.getPayload(), counts };
 }

@@ -7,6 +7,7 @@ import { createTask } from './task';
 import { CARD_BATCH_SIZE, insertCards } from '../cards/cardBatches';
 import { insertDeck } from '../cards/decks';
 import { attachImage } from '../cards/images';
+import { generateRowId } from '../cards/rowIds';
 import { saveSettings } from '../cards/settings';
 import { commitChange } from '../cards/store';
 import { logError } from '../logging';
@@ -47,7 +48,12 @@ function createDeckWriter(store, transaction) {
     if (isFull) await flushCards();
   }
 
-  return { deckIds, addDeck, addCard, flushCards };
+  async function addLogsOfDeletedCards(logs) {
+    const cardId = generateRowId(store.crypto, store.clock.now());
+    await importReviewLogs(logs.map((log) => ({ ...log, cardId })));
+  }
+
+  return { deckIds, addDeck, addCard, addLogsOfDeletedCards, flushCards };
 }
 
 async function insertRecords(store, transaction, { payload, includesSettings }, task) {
@@ -60,8 +66,9 @@ async function insertRecords(store, transaction, { payload, includesSettings }, 
       await writer.addCard({ ...omit(record, ['image']), imageId });
     } else if (record.type === 'deck') {
       await writer.addDeck(record);
-    } else if (includesSettings) {
-      await saveSettings(store, transaction, record);
+    } else {
+      await writer.addLogsOfDeletedCards(record.reviewLogs ?? []);
+      if (includesSettings) await saveSettings(store, transaction, record);
     }
   });
   await writer.flushCards();

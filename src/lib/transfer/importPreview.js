@@ -32,7 +32,8 @@ export async function previewImport(crypto, { envelope, password }, task = creat
       preview.decks.push({ name: record.name, icon: record.icon, cardCount: 0 });
     } else {
       if (preview.settings) throw new TransferError('damaged');
-      preview.settings = omit(record, ['type']);
+      preview.settings = omit(record, ['type', 'reviewLogs']);
+      preview.reviewCount += record.reviewLogs?.length ?? 0;
     }
   });
   if (preview.decks.length === 0 && !preview.settings) throw new TransferError('damaged');

@@ -57,5 +57,10 @@ export const recordSchema = z.discriminatedUnion('type', [
     schedule: z.discriminatedUnion('state', [newScheduleSchema, ratedScheduleSchema]).nullish(),
     reviewLogs: z.array(reviewLogSchema).nullish(),
   }),
-  z.object({ type: z.literal('settings'), ...settingsSchema.shape }),
+  z.object({
+    type: z.literal('settings'),
+    ...settingsSchema.shape,
+    // The logs of deleted cards, which still count towards the streak.
+    reviewLogs: z.array(reviewLogSchema).nullish(),
+  }),
 ]);

@@ -18,6 +18,10 @@ test.each([
   ['a header in capitals', 'FRONT,BACK\nperro,dog\ngato,cat'],
   ['a header in another order', 'Answer,Id,Question\ndog,1,perro\ncat,2,gato'],
   ['a header below a title', 'Animals, part 1\n\nTerm;Definition\nperro;dog\ngato;cat'],
+  [
+    'a header below a title that contains the separator',
+    'Animals,2024\nBack,Front\ndog,perro\ncat,gato',
+  ],
   ['a header with both front and term', 'term,front,back\na,perro,dog\nb,gato,cat'],
   ['two joined files', '\uFEFFfront,back\nperro,dog\n\uFEFFfront,back\ngato,cat'],
 ])('parseTextDeck reads %s', (_description, text) => {

@@ -37,10 +37,10 @@ export function findHeaderRow(rows, hasHeader) {
     .slice(0, MAX_TITLE_ROW_COUNT + 1)
     .findIndex((row) => hasHeaderNames(row.fields));
   if (index >= 0) {
-    // Directly below other cards, "question,answer" is itself a card.
+    // Directly below several other cards, "question,answer" is itself a card.
     const row = rows[index];
     const isNarrower = (titleRow) => countFilledFields(titleRow) < countFilledFields(row);
-    if (rows.slice(0, index).every(isNarrower)) return row;
+    if (index <= 1 || rows.slice(0, index).every(isNarrower)) return row;
     const followsEmptyRow = rows[index - 1].rowNumber < row.rowNumber - 1;
     if (followsEmptyRow || hasHeader) return row;
   }
