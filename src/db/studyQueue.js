@@ -11,11 +11,11 @@ function buildDeckFilter(deckId) {
 }
 
 /** Returns the scheduled card with the earliest due time, whether or not it is due yet. */
-export function findEarliestCardRow(database, deckId) {
+export function findEarliestCardRow(database, deckId, excludedCardId = null) {
   const filter = buildDeckFilter(deckId);
   return database.queryRow(
-    `SELECT * FROM cards WHERE ${IS_SCHEDULED} ${filter.sql} ORDER BY due LIMIT 1`,
-    filter.params,
+    `SELECT * FROM cards WHERE ${IS_SCHEDULED} ${filter.sql} AND id IS NOT ? ORDER BY due LIMIT 1`,
+    [...filter.params, excludedCardId],
   );
 }
 

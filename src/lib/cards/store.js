@@ -17,6 +17,14 @@ export async function commitChange(store, subject, callback) {
   return result;
 }
 
+/** Runs `callback` with a store whose reads and writes all belong to one transaction. */
+export function runAtomically(store, callback) {
+  return store.database.runTransaction((transaction) => {
+    const runTransaction = (nestedCallback) => nestedCallback(transaction);
+    return callback({ ...store, database: { ...transaction, runTransaction } });
+  });
+}
+
 /** A write must win over the value that it replaces, even if that came from a faster clock. */
 export function getNextTimestamp(store, previousTimestamp = 0) {
   return Math.max(store.clock.now(), previousTimestamp + 1);

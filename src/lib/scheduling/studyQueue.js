@@ -27,7 +27,8 @@ export async function getNewCardAllowance(database, now) {
 }
 
 async function findNextRow(database, { deckId, lastCardId, now }) {
-  const earliestRow = await findEarliestCardRow(database, deckId);
+  // A learning step counts from when the card appeared, so the last card can be due again already.
+  const earliestRow = await findEarliestCardRow(database, deckId, lastCardId);
   if (earliestRow && earliestRow.due <= now) return earliestRow;
 
   const newRow = await findNewCardRow(database, deckId);

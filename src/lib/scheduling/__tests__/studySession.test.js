@@ -173,3 +173,21 @@ test('an unreadable card does not stop the session', async () => {
   expect(session.card.isUnreadable).toBe(true);
   expect(nextSession.card.front).toBe('Question 2');
 });
+
+test('a card rated Again after a long pause does not follow itself', async () => {
+  const session = await studyNewCards(2);
+  store.clock.advanceTime(2 * millisecondsInMinute);
+
+  const nextSession = await rateCards(session, ['again']);
+
+  expect(nextSession.card.front).toBe('Question 2');
+});
+
+test('a rating rolls back if the next card cannot be read', async () => {
+  const session = await studyNewCards(2);
+  await store.database.runScript('DROP TABLE settings');
+
+  await expect(rateCards(session, ['good'])).rejects.toMatchObject({ code: 'SQLITE_ERROR' });
+
+  expect((await getCard(store, session.card.id)).state).toBe('new');
+});
