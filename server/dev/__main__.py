@@ -1,5 +1,7 @@
 """Dev entry: prepares the database and serves the API with stand-ins for mail and AI."""
 
+from types import FrameType
+
 import uvicorn
 
 from app.accounts.mailer import create_mailer
@@ -11,6 +13,12 @@ from dev.console_mailer import ConsoleMailer
 from dev.cors import allow_preview_origin
 from dev.databases import prepare_database
 from dev.fake_generator import FakeCardGenerator
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Stop gracefully. Under `npm run dev` one Ctrl-C arrives twice, which would force it."""
+        self.should_exit = True
 
 
 def main() -> None:
@@ -25,7 +33,10 @@ def main() -> None:
     )
     allow_preview_origin(app)
     # All interfaces, so that a phone on the same network can connect.
-    uvicorn.run(app, host="0.0.0.0", port=config.api_port, timeout_graceful_shutdown=2)
+    server_config = uvicorn.Config(
+        app, host="0.0.0.0", port=config.api_port, access_log=False, timeout_graceful_shutdown=2
+    )
+    DevServer(server_config).run()
 
 
 if __name__ == "__main__":
