@@ -54,3 +54,13 @@ export function deleteUnreferencedImageRows(transaction) {
        AND NOT ${buildIsQueuedCondition(CARD_IMAGES)}`,
   );
 }
+
+/** Deletes the rows at `localPaths`, except those of images that are not uploaded yet. */
+export function deleteUploadedImageRows(transaction, localPaths) {
+  return transaction.runStatement(
+    `DELETE FROM card_images
+     WHERE localPath IN (SELECT value FROM json_each(?))
+       AND NOT ${buildIsQueuedCondition(CARD_IMAGES)}`,
+    [JSON.stringify(localPaths)],
+  );
+}

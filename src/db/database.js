@@ -55,13 +55,16 @@ export async function openDatabase(connection) {
   };
 }
 
-/** Deletes every row, and rewrites the file so that no deleted page remains in it. */
-export async function eraseDatabase(database) {
-  await database.runTransaction(async (transaction) => {
+export function deleteAllRows(database) {
+  return database.runTransaction(async (transaction) => {
     const tables = await transaction.queryRows(
       "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
     );
     for (const { name } of tables) await transaction.runStatement(`DELETE FROM ${name}`);
   });
-  await database.runScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
+}
+
+/** Rewrites the file, so that no deleted row remains in it. */
+export function compactDatabase(database) {
+  return database.runScript('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
 }

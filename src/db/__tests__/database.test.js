@@ -1,6 +1,6 @@
 import { createTestDevice } from '../../../test-support/devices';
 import { openNodeConnection } from '../../../test-support/node/connection';
-import { eraseDatabase, openDatabase } from '../database';
+import { deleteAllRows, openDatabase } from '../database';
 import { commitDeviceState, readDeviceState, writeDeviceState } from '../deviceState';
 
 let connection;
@@ -87,11 +87,11 @@ describe('runTransaction', () => {
   });
 });
 
-test('eraseDatabase deletes the rows and keeps the schema', async () => {
+test('deleteAllRows deletes the rows and keeps the schema', async () => {
   const database = await openDatabase(connection);
   await commitDeviceState(database, 'sync', { cursor: 7 });
 
-  await eraseDatabase(database);
+  await deleteAllRows(database);
 
   expect(await readDeviceState(database, 'sync')).toBeNull();
 });

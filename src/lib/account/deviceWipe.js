@@ -1,4 +1,4 @@
-import { eraseDatabase } from '../../db/database';
+import { compactDatabase, deleteAllRows } from '../../db/database';
 import { logError } from '../logging';
 import { refreshReminders } from '../reminders/reminders';
 
@@ -18,7 +18,9 @@ export async function clearPlatformData(runtime) {
 export async function wipeDevice(runtime) {
   // A sync that is still running would write the old account's rows into the empty database.
   await runtime.syncEngine.stop();
-  await eraseDatabase(runtime.database);
+  await deleteAllRows(runtime.database);
+  // This needs free disk space, and its failure must not leave the key and the images behind.
+  await compactDatabase(runtime.database).catch(logError);
   await clearPlatformData(runtime);
   runtime.session.dispatch({ type: 'signedOut' });
 }

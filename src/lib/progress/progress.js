@@ -47,10 +47,12 @@ export async function getProgress(store) {
   if (!(await hasReviewLogs(database))) return null;
   const now = clock.now();
   const days = await listStudyDays(database, now);
+  const recallDays = days.slice(-RECALL_DAY_COUNT);
   const lapsedRows = await listMostLapsedCardRows(database, LAPSED_CARD_COUNT);
   return {
     streak: await getStreak(store),
-    recall: calculateRecall(days.slice(-RECALL_DAY_COUNT)),
+    recall: calculateRecall(recallDays),
+    testedCount: sumBy(recallDays, (day) => day.testedCount),
     targetRetention: (await getSettings(database)).targetRetention,
     weeks: chunk(days, 7).map((weekDays) => ({
       days: weekDays,

@@ -49,12 +49,29 @@ export async function requestReminderPermission(runtime) {
 /** Refreshes the reminders whenever their counts can change. Returns a function that stops. */
 export function startReminderTriggers(runtime) {
   const { appState, events } = runtime;
-  const refreshNow = () => refreshReminders(runtime).catch(logError);
-  const refreshSoon = debounce(refreshNow, REFRESH_DEBOUNCE_MS);
+  const debouncedRefresh = debounce(refreshNow, REFRESH_DEBOUNCE_MS);
+  let isOutdated = false;
+
+  function refreshNow() {
+    isOutdated = false;
+    debouncedRefresh.cancel();
+    refreshReminders(runtime).catch(logError);
+  }
+
+  function refreshSoon() {
+    isOutdated = true;
+    debouncedRefresh();
+  }
 
   // A plan counts a month of due cards. Ratings wait for studyEnd, which keeps their cost flat.
   function handleLocalChange(subject) {
-    if (subject !== 'rating') refreshSoon();
+    if (subject === 'rating') isOutdated = true;
+    else refreshSoon();
+  }
+
+  // The system can suspend a background app between cancelling and scheduling.
+  function handleAppStateChange(isForeground) {
+    if (isForeground || isOutdated) refreshNow();
   }
 
   refreshSoon();
@@ -62,7 +79,7 @@ export function startReminderTriggers(runtime) {
     subscribeToEvent(events, 'localChange', handleLocalChange),
     subscribeToEvent(events, 'remoteChange', refreshSoon),
     subscribeToEvent(events, 'studyEnd', refreshSoon),
-    appState.subscribe(refreshNow),
-    refreshSoon.cancel,
+    appState.subscribe(handleAppStateChange),
+    debouncedRefresh.cancel,
   ]);
 }

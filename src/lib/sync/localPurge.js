@@ -1,7 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { difference } from 'es-toolkit';
 
-import { deleteUnreferencedImageRows, listImagePaths } from '../../db/cardImages';
+import {
+  deleteUnreferencedImageRows,
+  deleteUploadedImageRows,
+  listImagePaths,
+} from '../../db/cardImages';
 import { deleteSyncedTombstones } from '../../db/syncedRows';
 
 const TOMBSTONE_RETENTION_MS = 30 * millisecondsInDay;
@@ -14,7 +18,10 @@ export async function purgeLocalData({ database, fileStore, clock }) {
   });
   // Image files are written inside transactions, so none is between file and row during this one.
   await database.runTransaction(async (transaction) => {
-    const orphanPaths = difference(await fileStore.listImages(), await listImagePaths(transaction));
-    for (const localPath of orphanPaths) await fileStore.deleteImage(localPath);
+    const filePaths = await fileStore.listImages();
+    const rowPaths = await listImagePaths(transaction);
+    for (const localPath of difference(filePaths, rowPaths)) await fileStore.deleteImage(localPath);
+    // Without its row, an image whose file is lost is downloaded again.
+    await deleteUploadedImageRows(transaction, difference(rowPaths, filePaths));
   });
 }

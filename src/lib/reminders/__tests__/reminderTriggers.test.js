@@ -33,7 +33,6 @@ test.each([
   ['a content change', ({ events }) => events.emit('localChange', 'content')],
   ['a pulled change', ({ events }) => events.emit('remoteChange')],
   ['the end of a study session', ({ events }) => events.emit('studyEnd')],
-  ['leaving the app', ({ appState }) => appState.setForeground(false)],
   ['returning to the app', ({ appState }) => appState.setForeground(true)],
 ])('%s refreshes the reminders', async (_, fireTrigger) => {
   await countPendingRefreshes();
@@ -47,6 +46,23 @@ test('a single rating does not refresh the reminders', async () => {
   await countPendingRefreshes();
 
   device.events.emit('localChange', 'rating');
+
+  expect(await countPendingRefreshes()).toBe(0);
+});
+
+test('leaving the app after a rating refreshes the reminders', async () => {
+  await countPendingRefreshes();
+  device.events.emit('localChange', 'rating');
+
+  device.appState.setForeground(false);
+
+  expect(await countPendingRefreshes()).toBe(1);
+});
+
+test('leaving the app without a change keeps the scheduled reminders', async () => {
+  await countPendingRefreshes();
+
+  device.appState.setForeground(false);
 
   expect(await countPendingRefreshes()).toBe(0);
 });

@@ -9,7 +9,8 @@ import {
 } from '../../../../test-support/sync/devices';
 import { getCardRow } from '../../../db/cards';
 import { deleteCard } from '../../cards/cards';
-import { uploadImages } from '../imageTransfer';
+import { readImage } from '../../cards/images';
+import { downloadImages, uploadImages } from '../imageTransfer';
 import { purgeLocalData } from '../localPurge';
 
 test.each([
@@ -48,4 +49,16 @@ test('an unreferenced image is kept until it has been uploaded', async () => {
   await purgeLocalData(device);
 
   expect(await device.fileStore.listImages()).toEqual([card.imageId]);
+});
+
+test('an image whose file is lost is downloaded again', async () => {
+  const [device] = await createSyncedDevices(1);
+  const card = await createTestCard(getStore(device), { image: TEST_IMAGE });
+  await uploadImages(device);
+  await device.fileStore.deleteAllImages();
+
+  await purgeLocalData(device);
+  await downloadImages(device);
+
+  expect(await readImage(getStore(device), card.imageId)).toBe(TEST_IMAGE.base64);
 });

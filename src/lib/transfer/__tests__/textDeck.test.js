@@ -55,10 +55,10 @@ test('a row keeps its notes when the first row has none', () => {
   expect(cards).toEqual([DOG, { ...CAT, notes: 'masculine' }]);
 });
 
-test('header names directly below other cards are a card', () => {
-  const { cards } = parseTextDeck('perro,dog\nquestion,answer');
+test('header names directly below several cards are a card', () => {
+  const { cards } = parseTextDeck('perro,dog\ngato,cat\nquestion,answer');
 
-  expect(cards).toEqual([DOG, { front: 'question', back: 'answer' }]);
+  expect(cards).toEqual([DOG, CAT, { front: 'question', back: 'answer' }]);
 });
 
 test('unescaped quotation marks do not merge rows', () => {
