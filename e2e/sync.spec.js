@@ -58,7 +58,7 @@ test('a saved card reaches the server only as ciphertext', async ({ page }) => {
 
   await addFirstCard(page);
   await expect(findButton(page, 'Study')).toBeVisible();
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
 
   await expect(findButton(page, 'Capitals, 1 card, 0 due, 1 new')).toBeVisible();
   const listServerCards = async () => (await listServerRows(getAccount(device).id)).cards;
@@ -157,7 +157,7 @@ test('signing out offline warns with a count and wipes the device', async ({ pag
   await page.context().setOffline(true);
   await addFirstCard(page);
   await expect(findButton(page, 'Study')).toBeVisible();
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await openTab(page, 'Settings');
 
   await pressButton(page, /^Sign out/);

@@ -87,10 +87,3 @@ export async function pressButtonTwice(name) {
   fireEvent.press(button);
   fireEvent.press(button);
 }
-
-/** A closed sheet stays mounted, hidden, until its exit animation ends. */
-export function waitForSheetExit(title) {
-  return waitFor(() =>
-    expect(screen.queryByLabelText(title, { includeHiddenElements: true })).not.toBeOnTheScreen(),
-  );
-}

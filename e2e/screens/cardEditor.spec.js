@@ -29,7 +29,7 @@ test('a new card', async ({ page, captureState }) => {
   await captureState('editor-too-long', findText(page, 'Use at most 2,000 characters'));
 
   await fillFields(page, { Front: 'Highest mountain in Africa' });
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await captureState('editor-discard', findSheet(page, 'Discard changes?'));
 
   await pressButton(page, 'Keep editing');

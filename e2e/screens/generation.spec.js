@@ -52,6 +52,6 @@ test('Draft Review', async ({ page, captureState }) => {
   await pressButton(page, 'Select none');
   await captureState('draft-none-checked', findText(page, '0 of 20 selected'));
 
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await captureState('draft-discard', findSheet(page, 'Discard draft?'));
 });

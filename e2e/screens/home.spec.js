@@ -30,7 +30,7 @@ test('Home without decks', async ({ page, captureState }) => {
   await pressButton(page, 'Create deck');
   await captureState('deck-empty', findHeading(page, 'Add your first card'));
 
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await captureState('home-no-cards', findHeading(page, 'Nothing to study yet'));
 });
 

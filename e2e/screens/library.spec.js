@@ -32,7 +32,7 @@ test('Library preview', async ({ page, captureState }) => {
   await pressButton(page, 'Import');
   await captureState('library-import-done', findText(page, /cards imported$/));
 
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await pressButton(page, /^World capitals.*Imported/);
   await pressButton(page, 'Import');
   await captureState('library-import-again', findSheet(page, 'Import it again?'));

@@ -29,7 +29,7 @@ test('the main screens after three months of study', async ({ page, captureState
   await findText(page, 'What is the capital of Canada?').waitFor();
   await captureState('deck', findHeading(page, 'World capitals'));
 
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await openTab(page, 'Progress');
   await captureState('progress', findHeading(page, 'Recall'));
   await captureState('progress-activity', await scrollTo(findHeading(page, 'Activity')));

@@ -42,7 +42,7 @@ test('changing the password and signing out', async ({ page, context, captureSta
   await pressButton(page, 'Change password');
   await captureState('change-password-wrong', findText(page, 'Wrong password'));
 
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await context.setOffline(true);
   await pressButton(page, 'Increase new cards per day');
   await pressButton(page, /^Sign out/);

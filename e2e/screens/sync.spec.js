@@ -10,7 +10,7 @@ test('sync status', async ({ page, context, captureState }) => {
   await pressButton(page, /^Sync/);
   await captureState('sync', findText(page, 'Last synced'));
 
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Go back');
   await context.setOffline(true);
   await pressButton(page, 'Increase new cards per day');
   await openTab(page, 'Home');

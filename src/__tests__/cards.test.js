@@ -88,7 +88,7 @@ describe('going back with unsaved input', () => {
   beforeEach(async () => {
     await openNewCard();
     await fillFields(CARD_INPUT);
-    await pressButton('Back');
+    await pressButton('Go back');
   });
 
   test('Keep editing keeps the input', async () => {

@@ -10,7 +10,6 @@ import {
   pressControl,
   renderUnlockedApp,
   unlockApp,
-  waitForSheetExit,
 } from '../../test-support/screens';
 
 const AUTO_LOCK_MS = 5 * 60_000;
@@ -26,11 +25,19 @@ beforeEach(async () => {
   await findHeading('Review draft');
 });
 
+test('closing the edit sheet keeps the edit', async () => {
+  await pressButton(/^Edit: .*Night Watch/);
+  await fillFields({ Front: 'Who painted The Jewish Bride?' });
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('checkbox', { name: /Jewish Bride/ })).toBeOnTheScreen();
+});
+
 test('an edited card is saved to a new deck named after the topic', async () => {
   await pressButton(/^Edit: .*Night Watch/);
   await fillFields({ Front: 'Who painted The Jewish Bride?' });
-  await pressButton('Save');
-  await waitForSheetExit('Edit card');
+  await pressButton('Done');
 
   await pressButton('Add to deck (5)');
   await pressButton('Create deck');
@@ -63,7 +70,7 @@ test('a draft without a checked card cannot be added', async () => {
 });
 
 test('discarding the draft returns to its topic', async () => {
-  await pressButton('Back');
+  await pressButton('Go back');
   await findHeading('Discard draft?');
 
   await pressButton('Discard');

@@ -76,6 +76,30 @@ test('the first download shows how many cards have arrived', async () => {
   expect(await screen.findByText(/^999 cards.* so far$/)).toBeOnTheScreen();
 });
 
+describe('before the first download has finished', () => {
+  beforeEach(async () => {
+    const [deviceA] = await createSyncedDevices(1);
+    const deviceB = await createUnsyncedDevice(deviceA);
+    deviceB.network.interceptAll(PULL, stallRequest);
+    await openHome(deviceB);
+    await pressControl('tab', 'Settings');
+  });
+
+  test('synced settings cannot be changed', async () => {
+    await screen.findByText('Your study and reminder settings arrive with them.');
+
+    expect(screen.queryByText('New cards per day')).not.toBeOnTheScreen();
+  });
+
+  test('a partial export cannot be made', async () => {
+    await pressButton(/Export/);
+
+    await screen.findByText('You can export once they have all arrived.');
+
+    expect(screen.queryByRole('button', { name: 'Export file' })).not.toBeOnTheScreen();
+  });
+});
+
 test('pull to refresh syncs', async () => {
   const [device] = await createSyncedDevices(1);
   await openHome(device);

@@ -26,7 +26,7 @@ export default function SignInScreen() {
   const signOutSheet = useSheet();
   const submitForm = () => form.submitTo(signIn);
   const openReset = () =>
-    router.push({ pathname: '/reset', params: { email: form.getValues('email') } });
+    router.navigate({ pathname: '/reset', params: { email: form.getValues('email') } });
 
   const footer = (
     <>

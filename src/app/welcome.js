@@ -19,8 +19,8 @@ export default function WelcomeScreen() {
   const isCompact = useIsCompact();
   const footer = (
     <>
-      <Button label="Create account" onPress={() => router.push('/sign-up')} />
-      <Button label="Sign in" variant="link" onPress={() => router.push('/sign-in')} />
+      <Button label="Create account" onPress={() => router.navigate('/sign-up')} />
+      <Button label="Sign in" variant="link" onPress={() => router.navigate('/sign-in')} />
     </>
   );
   return (

@@ -46,3 +46,8 @@ export function useDownloadedReviewCount() {
 export function useSyncNow() {
   return useRuntimeMutation(retrySync);
 }
+
+/** Returns true until this device has all of the account's cards and its settings. */
+export function useIsFirstDownload() {
+  return useSyncStatus()?.lastSyncedAt === null;
+}

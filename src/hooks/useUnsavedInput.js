@@ -57,7 +57,7 @@ export function useInputRestoration() {
     takeUnsavedInput(store).then((input) => {
       if (!input) return;
       queryClient.setQueryData(RESTORED_INPUT_KEY, input.value);
-      router.push(input.href);
+      router.navigate(input.href);
     }, logError);
   }, [store, queryClient]);
 }

@@ -10,7 +10,7 @@ import { StatePill } from './StatePill';
 export function CardRow({ card, details }) {
   const now = useRuntime().clock.now();
   return (
-    <Touchable onPress={() => router.push(`/cards/${card.id}`)}>
+    <Touchable onPress={() => router.navigate(`/cards/${card.id}`)}>
       <Panel variant="row">
         <Column gap="sm" fills>
           <Text variant="button" color={card.isUnreadable ? 'error' : 'text'} numberOfLines={2}>

@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -10,7 +9,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../../theme';
-import { IconButton, useModalBehavior } from '../ui';
+import { IconButton, Overlay, useModalBehavior } from '../ui';
 
 const MAX_SCALE = 5;
 
@@ -44,7 +43,7 @@ export function ImageViewer({ source, onClose }) {
   }));
 
   return (
-    <Portal>
+    <Overlay>
       <View
         role="dialog"
         aria-modal
@@ -65,7 +64,7 @@ export function ImageViewer({ source, onClose }) {
           <IconButton label="Close" icon="x" variant="secondary" onPress={onClose} />
         </View>
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -21,7 +21,7 @@ export function DeckDetail({ deck, deleteDeck }) {
   const editSheet = useSheet();
   const deleteSheet = useSheet();
   const hasCards = deck.totalCount > 0;
-  const openRoute = (pathname) => router.push({ pathname, params: { deckId: deck.id } });
+  const openRoute = (pathname) => router.navigate({ pathname, params: { deckId: deck.id } });
 
   const footer = hasCards && (
     <ButtonRow>

@@ -13,7 +13,7 @@ export function DeckRow({ deck: { id, name, icon, totalCount, dueCount, newCount
       icon={icon}
       name={name}
       aria-label={`${name}, ${totalLabel}, ${dueLabel}, ${newLabel}`}
-      onPress={() => router.push(`/decks/${id}`)}
+      onPress={() => router.navigate(`/decks/${id}`)}
     >
       <Row gap="sm" wraps>
         <Text variant="secondary">{totalLabel}</Text>

@@ -63,7 +63,7 @@ export function DeckSheet({ sheet, deck }) {
   function handleSaved(newDeckId) {
     sheet.close();
     if (deck) showToast('Deck saved');
-    else router.push(`/decks/${newDeckId}`);
+    else router.navigate(`/decks/${newDeckId}`);
   }
 
   return (

@@ -1,3 +1,5 @@
+import { pickBy } from 'es-toolkit';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSheet } from '../../hooks/useSheet';
@@ -8,10 +10,25 @@ import { CardPreview } from '../cards/CardPreview';
 import { CardTextFields } from '../cards/CardTextFields';
 import { Button, CheckMark, IconButton, Panel, Sheet, SheetBody, Touchable } from '../ui';
 
-function DraftCardForm({ card: { front, back, notes }, onSubmit }) {
-  const form = useValidatedForm(cardSchema, { front, back, notes: notes ?? '' });
+/** Each valid edit goes into the draft at once, so closing the sheet or a lock loses nothing. */
+function DraftCardForm({ card, onChange, onDone }) {
+  const form = useValidatedForm(cardSchema, {
+    front: card.front,
+    back: card.back,
+    notes: card.notes ?? '',
+  });
+  const { subscribe } = form;
+  const applyValidFields = useEffectEvent(({ values }) => {
+    const isValid = (value, name) => cardSchema.shape[name].safeParse(value).success;
+    onChange({ ...card, ...pickBy(values, isValid) });
+  });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: (state) => applyValidFields(state) }),
+    [subscribe],
+  );
+
   return (
-    <SheetBody footer={<Button label="Save" onPress={form.handleSubmit(onSubmit)} />}>
+    <SheetBody footer={<Button label="Done" onPress={form.handleSubmit(onDone)} />}>
       <CardTextFields control={form.control} />
     </SheetBody>
   );
@@ -19,12 +36,6 @@ function DraftCardForm({ card: { front, back, notes }, onSubmit }) {
 
 export function DraftCardRow({ card, onChange, onDelete }) {
   const editSheet = useSheet();
-
-  function saveFields(fields) {
-    editSheet.close();
-    onChange({ ...card, ...fields });
-  }
-
   return (
     <Panel variant="row" style={[styles.row, card.checked && styles.checkedRow]}>
       <Touchable
@@ -51,7 +62,7 @@ export function DraftCardRow({ card, onChange, onDelete }) {
         />
       </View>
       <Sheet sheet={editSheet} title="Edit card">
-        <DraftCardForm card={card} onSubmit={saveFields} />
+        <DraftCardForm card={card} onChange={onChange} onDone={editSheet.close} />
       </Sheet>
     </Panel>
   );

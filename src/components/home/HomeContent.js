@@ -22,7 +22,7 @@ export function HomeContent({ decks, plan, doneCount, syncStatus, onCreateDeck }
           label="Generate with AI"
           icon="zap"
           variant="secondary"
-          onPress={() => router.push('/generate')}
+          onPress={() => router.navigate('/generate')}
         />
       </EmptyState>
     );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { formatNumber } from '../../lib/text';
+import { formatCount, formatNumber } from '../../lib/text';
 import { spacing } from '../../theme';
 import { describeNextStudy } from '../study/nextStudy';
 import { Button, Column, IconTile, Panel, ProgressBar, Row, Text } from '../ui';
@@ -15,6 +15,19 @@ function Count({ value, label }) {
       </Text>
       <Text variant="caption" color="accentText">
         {label}
+      </Text>
+    </View>
+  );
+}
+
+function MainCount({ value, label }) {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.mainCount}>
+      <Text variant="label" color="accentText">
+        {label}
+      </Text>
+      <Text variant="figure" isTabular>
+        {formatNumber(value)}
       </Text>
     </View>
   );
@@ -53,23 +66,15 @@ function AllDone({ plan, doneCount }) {
 export function TodayHero({ plan, doneCount }) {
   const remainingCount = plan.dueCount + plan.newCount;
   if (remainingCount === 0) return <AllDone plan={plan} doneCount={doneCount} />;
+
+  const due = { label: 'Due today', value: plan.dueCount };
+  const newCards = { label: 'New', value: plan.newCount };
+  const [mainCount, otherCount] = plan.dueCount > 0 ? [due, newCards] : [newCards, due];
   return (
     <Panel variant="hero" style={styles.hero}>
       <Row gap="xl" wraps style={styles.counts}>
-        <View
-          accessible
-          role="group"
-          aria-label={`Due today: ${plan.dueCount}`}
-          style={styles.dueCount}
-        >
-          <Text variant="label" color="accentText">
-            Due today
-          </Text>
-          <Text variant="figure" isTabular>
-            {formatNumber(plan.dueCount)}
-          </Text>
-        </View>
-        <Count value={plan.newCount} label="New" />
+        <MainCount {...mainCount} />
+        <Count {...otherCount} />
         <Count value={doneCount} label="Done" />
       </Row>
       <ProgressBar
@@ -77,7 +82,17 @@ export function TodayHero({ plan, doneCount }) {
         fraction={doneCount / (doneCount + remainingCount)}
         gradient="heroBar"
       />
-      <Button label="Study all" icon="play" variant="light" onPress={() => router.push('/study')} />
+      {plan.dueCount === 0 && plan.deferredNewCount > 0 && (
+        <Text variant="secondary" color="accentText">
+          {formatCount(plan.deferredNewCount, 'more new card')} will follow on later days.
+        </Text>
+      )}
+      <Button
+        label="Study all"
+        icon="play"
+        variant="light"
+        onPress={() => router.navigate('/study')}
+      />
     </Panel>
   );
 }
@@ -85,6 +100,6 @@ export function TodayHero({ plan, doneCount }) {
 const styles = StyleSheet.create({
   hero: { padding: spacing.xl },
   counts: { alignItems: 'flex-end' },
-  dueCount: { flexGrow: 1 },
+  mainCount: { flexGrow: 1 },
   count: { alignItems: 'center', paddingBottom: spacing.xs },
 });

@@ -15,7 +15,7 @@ function LibraryDeckRow({ deck, isImported }) {
     <DeckTile
       icon={resolveDeckIcon(deck.icon)}
       name={deck.title}
-      onPress={() => router.push(`/library/${deck.id}`)}
+      onPress={() => router.navigate(`/library/${deck.id}`)}
     >
       <Column gap="sm">
         <Text variant="secondary" numberOfLines={3}>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { RECALL_DAY_COUNT } from '../../lib/progress/progress';
-import { formatPercent } from '../../lib/text';
+import { formatCount, formatPercent } from '../../lib/text';
 import { Column, Feature, Panel, Pill, Row, Text } from '../ui';
 import { RecallChart } from './RecallChart';
 
@@ -16,7 +16,7 @@ function compareWithTarget(recall, targetRetention) {
   return { label: 'On target', icon: 'check', color: 'good' };
 }
 
-export function RecallPanel({ recall, targetRetention, weeks }) {
+export function RecallPanel({ recall, testedCount, targetRetention, weeks }) {
   return (
     <Panel>
       {recall === null ? (
@@ -31,7 +31,9 @@ export function RecallPanel({ recall, targetRetention, weeks }) {
             <Text variant="figure">{formatPercent(recall)}</Text>
             <Pill {...compareWithTarget(recall, targetRetention)} />
           </Row>
-          <Text variant="secondary">remembered in the last {RECALL_DAY_COUNT} days</Text>
+          <Text variant="secondary">
+            of {formatCount(testedCount, 'review')} in the last {RECALL_DAY_COUNT} days
+          </Text>
         </Column>
       )}
       {weeks.some((week) => week.recall !== null) && (

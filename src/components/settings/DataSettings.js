@@ -13,10 +13,10 @@ export function DataSettings() {
           icon="refresh-cw"
           label="Sync"
           value={SYNC_PHASES[syncStatus?.phase]?.label}
-          onPress={() => router.push('/sync')}
+          onPress={() => router.navigate('/sync')}
         />
-        <ListRow icon="share" label="Export" onPress={() => router.push('/export')} />
-        <ListRow icon="download" label="Import file" onPress={() => router.push('/import')} />
+        <ListRow icon="share" label="Export" onPress={() => router.navigate('/export')} />
+        <ListRow icon="download" label="Import file" onPress={() => router.navigate('/import')} />
       </ListGroup>
     </Section>
   );

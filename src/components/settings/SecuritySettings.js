@@ -22,7 +22,7 @@ export function SecuritySettings() {
         <ListRow
           icon="key"
           label="Change encryption password"
-          onPress={() => router.push('/change-password')}
+          onPress={() => router.navigate('/change-password')}
         />
         <ListRow icon="lock" label="Lock now" accessory={null} onPress={lockVault.mutate} />
       </ListGroup>

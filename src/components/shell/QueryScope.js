@@ -2,7 +2,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 const DEFAULT_OPTIONS = {
-  queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+  // A garbage-collection timer would keep a query's plaintext and key in memory after a lock.
+  queries: { gcTime: Infinity, networkMode: 'always', retry: false, refetchOnWindowFocus: false },
   // A mutation's variables can hold a password.
   mutations: { networkMode: 'always', gcTime: 0 },
 };

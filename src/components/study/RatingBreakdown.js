@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { RATINGS } from '../../lib/scheduling/scheduler';
 import { formatNumber } from '../../lib/text';
 import { colors, radii, sizes } from '../../theme';
-import { Panel, Row, StatRow } from '../ui';
+import { Panel, Row, StatRow, Text } from '../ui';
 import { RATING_LABELS } from './ratingLabels';
 
 export function RatingBreakdown({ ratingCounts }) {
   const usedRatings = RATINGS.filter((rating) => ratingCounts[rating] > 0);
   return (
     <Panel>
+      <Text variant="label">Your ratings</Text>
       <Row gap="xs">
         {usedRatings.map((rating) => (
           <View

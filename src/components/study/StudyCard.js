@@ -46,7 +46,7 @@ export function StudyCard({ card, isRevealed, onReveal, footer }) {
             label="Edit card"
             icon="edit-2"
             variant="muted"
-            onPress={() => router.push(`/cards/${card.id}`)}
+            onPress={() => router.navigate(`/cards/${card.id}`)}
           />
         </Row>
         {isBackShown ? <CardBack card={card} /> : <CardFront card={card} onPress={onReveal} />}

@@ -16,16 +16,15 @@ export function ExportResult({ result, onRepeat }) {
         icon="check"
         title="Export finished"
         message="To open the file, choose “Import file” in Hushcards and enter its password."
-      >
-        <OmissionsBanner omissions={result} />
-        <ListGroup>
-          <ListRow
-            icon="lock"
-            label={result.fileName}
-            description={`${formatCount(result.cardCount, 'card')}, encrypted`}
-          />
-        </ListGroup>
-      </EmptyState>
+      />
+      <OmissionsBanner omissions={result} />
+      <ListGroup>
+        <ListRow
+          icon="lock"
+          label={result.fileName}
+          description={`${formatCount(result.cardCount, 'card')}, encrypted`}
+        />
+      </ListGroup>
     </Screen>
   );
 }

@@ -16,16 +16,18 @@ export function ImportPassword({ file, onPickFile, onDecrypted }) {
     <Screen
       header={<Header title="Import" />}
       footer={
-        <Button
-          label="Open file"
-          icon="unlock"
-          isBusy={previewImport.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <TransferErrorBanner error={previewImport.error} />{' '}
+          <Button
+            label="Open file"
+            icon="unlock"
+            isBusy={previewImport.isPending}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <FilePanel file={file} onPickFile={onPickFile} />
-      <TransferErrorBanner error={previewImport.error} />
       <PasswordField
         control={form.control}
         name="password"

@@ -49,7 +49,7 @@ export function TextDeckOmissions({ deck: { skippedRows, omittedMediaCount, omit
       </ListGroup>
       <Sheet sheet={sheet} title={skippedLabel}>
         <SheetBody>
-          <Text color="secondaryText">To keep them, fix the file and choose it again.</Text>
+          <Text color="secondaryText">To import every row, fix the file and choose it again.</Text>
           <PagedList
             items={skippedRows}
             renderItem={({ rowNumber, reason, front = '' }) => (

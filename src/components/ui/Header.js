@@ -12,7 +12,7 @@ export function Header({ title, subtitle, action, onBack = goBack }) {
   return (
     <Row gap="xs" style={styles.header}>
       <View style={styles.action}>
-        {onBack && <IconButton label="Back" icon="arrow-left" onPress={onBack} />}
+        {onBack && <IconButton label="Go back" icon="arrow-left" onPress={onBack} />}
       </View>
       <View style={styles.titles}>
         {Boolean(title) && (

@@ -1,6 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import { createContext, use, useEffect, useState } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 const OverlayCountContext = createContext(null);
 
@@ -33,7 +33,7 @@ export function useModalBehavior(isOpen, onClose) {
   }, [isOpen, setOverlayCount]);
 
   useEffect(() => {
-    if (!isOpen) return undefined;
+    if (!isOpen || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;

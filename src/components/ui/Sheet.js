@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './Button';
+import { Overlay } from './Overlay';
 import { useModalBehavior } from './OverlayHost';
 import { Text } from './Text';
 import { useTransitionProgress } from '../../hooks/useTransitionProgress';
@@ -91,7 +91,7 @@ export function Sheet({ sheet, ...surfaceProps }) {
 
   if (!isMounted) return null;
   return (
-    <Portal>
+    <Overlay>
       <Animated.View
         aria-hidden={!sheet.isOpen}
         style={[styles.overlay, !sheet.isOpen && styles.closing, fadeStyle]}
@@ -110,7 +110,7 @@ export function Sheet({ sheet, ...surfaceProps }) {
           <SheetSurface progress={progress} onClose={sheet.close} {...surfaceProps} />
         </KeyboardAvoidingView>
       </Animated.View>
-    </Portal>
+    </Overlay>
   );
 }
 

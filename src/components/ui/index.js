@@ -13,6 +13,7 @@ export { Column, Row } from './layout';
 export { ListGroup, ListRow } from './List';
 export { MenuSheet } from './MenuSheet';
 export { goBack, goHome } from './navigation';
+export { Overlay } from './Overlay';
 export { OverlayHost, useModalBehavior } from './OverlayHost';
 export { Panel, Section } from './Panel';
 export { Pill } from './Pill';

@@ -56,13 +56,13 @@ export default function HomeScreen() {
             icon: 'zap',
             label: 'Generate with AI',
             description: 'Get a draft on any topic',
-            onPress: () => router.push('/generate'),
+            onPress: () => router.navigate('/generate'),
           },
           {
             icon: 'download',
             label: 'Import file',
             description: 'Hushcards, Anki, Quizlet or CSV',
-            onPress: () => router.push('/import'),
+            onPress: () => router.navigate('/import'),
           },
         ]}
       />

@@ -36,7 +36,7 @@ export default function LibraryScreen() {
                   icon="zap"
                   variant="secondary"
                   onPress={() =>
-                    router.push({ pathname: '/generate', params: { topic: searchQuery } })
+                    router.navigate({ pathname: '/generate', params: { topic: searchQuery } })
                   }
                 />
               </EmptyState>

@@ -6,6 +6,7 @@ import { DataSettings } from '../../../components/settings/DataSettings';
 import { ReminderSettings } from '../../../components/settings/ReminderSettings';
 import { SecuritySettings } from '../../../components/settings/SecuritySettings';
 import { StudySettings } from '../../../components/settings/StudySettings';
+import { FirstDownloadBanner } from '../../../components/sync/FirstDownloadBanner';
 import {
   ListGroup,
   ListRow,
@@ -16,19 +17,26 @@ import {
   Text,
 } from '../../../components/ui';
 import { useSettings } from '../../../hooks/useSettings';
+import { useIsFirstDownload } from '../../../hooks/useSync';
 
 export default function SettingsScreen() {
   const settingsQuery = useSettings();
+  // A change made before the account's settings arrive would replace them with the defaults.
+  const isFirstDownload = useIsFirstDownload();
   return (
     <Screen hasTabBar header={<TabHeader title="Settings" />}>
-      <QueryView query={settingsQuery}>
-        {(settings) => (
-          <>
-            <StudySettings settings={settings} />
-            <ReminderSettings settings={settings} />
-          </>
-        )}
-      </QueryView>
+      {isFirstDownload ? (
+        <FirstDownloadBanner message="Your study and reminder settings arrive with them." />
+      ) : (
+        <QueryView query={settingsQuery}>
+          {(settings) => (
+            <>
+              <StudySettings settings={settings} />
+              <ReminderSettings settings={settings} />
+            </>
+          )}
+        </QueryView>
+      )}
       <SecuritySettings />
       <DataSettings />
       <Section title="Privacy">
@@ -37,7 +45,7 @@ export default function SettingsScreen() {
             icon="eye-off"
             label="No ads, no tracking"
             description="What we can and can't see"
-            onPress={() => router.push('/privacy')}
+            onPress={() => router.navigate('/privacy')}
           />
         </ListGroup>
       </Section>

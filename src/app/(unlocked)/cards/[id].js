@@ -22,7 +22,7 @@ export default function EditCardScreen() {
             title="This card is gone"
             message="It was deleted on another device."
           >
-            <Button label="Go back" onPress={goBack} />
+            <Button label="Close" onPress={goBack} />
           </EmptyState>
         )}
       </QueryView>
