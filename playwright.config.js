@@ -44,5 +44,6 @@ module.exports = defineConfig({
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
     buildScreenshotProject(390, 844),
     buildScreenshotProject(320, 568),
+    buildScreenshotProject(430, 932),
   ],
 });

@@ -4,7 +4,10 @@ import { respondWithError, suspendDatabase } from './support/faults';
 import { test } from './support/fixtures';
 import { findHeading, findSheet, scrollTo } from './support/locators';
 import { createMountainDeck, createUnusualDeck, drawMountain } from './support/sampleCards';
+import { MAX_IMAGE_BYTES } from '../../src/lib/cards/schemas';
+import { createTestCard } from '../../test-support/builders';
 import { ENCRYPTION_PASSWORD } from '../../test-support/devices';
+import { buildJpegBase64 } from '../../test-support/node/transfer';
 import {
   fillFields,
   findButton,
@@ -70,6 +73,28 @@ test('Export and Import of an encrypted file', async ({ page, captureState }, te
   await suspendDatabase(page);
   await pressButton(page, 'Import 6 cards');
   await captureState('import-progress', findHeading(page, 'Adding your cards'));
+});
+
+test('Export of an oversized collection', async ({ page, captureState }) => {
+  await openNewAccount(page, async (store) => {
+    const card = await createTestCard(store, {
+      image: { base64: buildJpegBase64(MAX_IMAGE_BYTES) },
+    });
+    // The file repeats an image for each card that shows it.
+    for (let index = 0; index < 30; index += 1) {
+      await createTestCard(store, { deckId: card.deckId, image: { id: card.imageId } });
+    }
+  });
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Export');
+  await submitExport(page);
+  await captureState('export-too-large', page.getByRole('alert').filter({ hasText: '100 MB' }));
+
+  await page.evaluate(() => {
+    window.hushcardsServices.fileStore.readImage = () => new Promise(() => {});
+  });
+  await submitExport(page);
+  await captureState('export-progress', findHeading(page, 'Collecting your cards'));
 });
 
 test('Import of an oversized file and a text file', async ({ page, captureState }, testInfo) => {

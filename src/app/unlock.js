@@ -9,6 +9,7 @@ import {
   Intro,
   PasswordField,
   Screen,
+  useIsCompact,
 } from '../components/ui';
 import { getBiometricUnlockLabel } from '../components/vault/biometricLabels';
 import { ForgotPasswordSheet } from '../components/vault/ForgotPasswordSheet';
@@ -17,6 +18,7 @@ import { useSheet } from '../hooks/useSheet';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 import { useBiometricUnlock, usePasswordUnlock } from '../hooks/useVault';
 import { passwordSchema } from '../lib/account/schemas';
+import { spacing } from '../theme';
 
 export default function UnlockScreen() {
   const email = useSession((state) => state.account?.email);
@@ -24,6 +26,7 @@ export default function UnlockScreen() {
   const { unlock, blockedSeconds } = usePasswordUnlock();
   const biometrics = useBiometricUnlock();
   const forgotSheet = useSheet();
+  const isCompact = useIsCompact();
   const isBlocked = blockedSeconds > 0;
   const submitForm = () => form.submitTo(unlock);
 
@@ -49,7 +52,7 @@ export default function UnlockScreen() {
   );
   return (
     <Screen footer={footer}>
-      <Column gap="xl" style={styles.body}>
+      <Column gap="xl" style={!isCompact && styles.tallBody}>
         <Column gap="sm" style={styles.brand}>
           <BrandMark size="md" />
           <Intro title="Your cards are locked" message={email} isCentered />
@@ -85,6 +88,7 @@ export default function UnlockScreen() {
 }
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, justifyContent: 'center' },
+  // Not centred, so that the field stays still when an error appears.
+  tallBody: { paddingTop: spacing.xxl * 3 },
   brand: { alignItems: 'center' },
 });

@@ -15,7 +15,7 @@ export function useToastOffset(footerHeight) {
 }
 
 export function useToast() {
-  const showToast = use(ToastContext);
+  const { showToast, hideToast } = use(ToastContext);
   const showErrorToast = (error) => showToast(describeError(error).title, { isError: true });
-  return { showToast, showErrorToast };
+  return { showToast, showErrorToast, hideToast };
 }

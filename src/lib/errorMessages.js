@@ -24,7 +24,7 @@ export function describeError(error, messagesByStatus) {
     return description ?? { title: 'The server had a problem', message: 'Try again in a moment.' };
   }
   if (error instanceof WrongPasswordError) {
-    return { title: 'Wrong password', message: 'Check your encryption password and try again.' };
+    return { title: 'Wrong password', message: "That isn't your encryption password." };
   }
   if (error instanceof LockoutError) {
     return { title: 'Too many attempts', message: 'Wait 30 seconds, then try again.' };
@@ -35,5 +35,5 @@ export function describeError(error, messagesByStatus) {
   if (DISK_FULL_PATTERN.test(error.message)) {
     return { title: 'Your phone is out of storage', message: 'Free up some space and try again.' };
   }
-  return { title: 'Something went wrong', message: 'Your saved cards are safe. Please try again.' };
+  return { title: 'Something went wrong', message: 'Your saved cards are safe.' };
 }

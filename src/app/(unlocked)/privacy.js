@@ -40,7 +40,7 @@ const SECTIONS = [
         icon: 'calendar',
         label: 'Your schedule and settings',
         description:
-          'How many cards you have, roughly how big they are, and when you edited and rated them.',
+          'How many cards you have, roughly how big they are, and when you edited and rated them. The sizes can reveal which library deck you imported.',
       },
       {
         icon: 'wifi',

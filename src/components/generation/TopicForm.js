@@ -98,7 +98,7 @@ export function TopicForm({ form, onGenerated }) {
           control={form.control}
           name="topic"
           label="Topic"
-          placeholder="The subject, your level and what to focus on"
+          placeholder="Subject, level and focus"
           maxCharacters={MAX_TOPIC_LENGTH}
           counterThreshold={0}
           multiline

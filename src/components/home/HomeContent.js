@@ -27,6 +27,15 @@ export function HomeContent({ decks, plan, doneCount, syncStatus, onCreateDeck }
       </EmptyState>
     );
   }
+  if (decks.length === 0 && syncStatus.phase !== 'syncing') {
+    return (
+      <EmptyState
+        icon="cloud-off"
+        title="Download paused"
+        message="Your cards will arrive as soon as the connection is back."
+      />
+    );
+  }
   return (
     <>
       {isFirstDownload ? (
@@ -34,7 +43,7 @@ export function HomeContent({ decks, plan, doneCount, syncStatus, onCreateDeck }
       ) : (
         <TodayHero plan={plan} doneCount={doneCount} />
       )}
-      {decks.length === 0 && syncStatus.phase === 'syncing' && <Skeleton heights={[84, 84, 84]} />}
+      {decks.length === 0 && <Skeleton heights={[84, 84, 84]} />}
       {decks.length > 0 && (
         <Section title="Your decks">
           {decks.map((deck) => (

@@ -20,11 +20,11 @@ function Count({ value, label }) {
   );
 }
 
-function MainCount({ value, label }) {
+function MainCount({ value, label, title = label }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.mainCount}>
       <Text variant="label" color="accentText">
-        {label}
+        {title}
       </Text>
       <Text variant="figure" isTabular>
         {formatNumber(value)}
@@ -68,7 +68,7 @@ export function TodayHero({ plan, doneCount }) {
   if (remainingCount === 0) return <AllDone plan={plan} doneCount={doneCount} />;
 
   const due = { label: 'Due today', value: plan.dueCount };
-  const newCards = { label: 'New', value: plan.newCount };
+  const newCards = { label: 'New', title: 'New today', value: plan.newCount };
   const [mainCount, otherCount] = plan.dueCount > 0 ? [due, newCards] : [newCards, due];
   return (
     <Panel variant="hero" style={styles.hero}>

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -16,16 +16,19 @@ export function ToastProvider({ children }) {
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + Math.max(offset, sizes.tabBar + spacing.lg);
 
-  const showToast = useCallback((message, { isError = false } = {}) => {
-    setToast({ message, isError, isOpen: true });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const [controls] = useState(() => ({
+    showToast(message, { isError = false } = {}) {
+      setToast({ message, isError, isOpen: true });
+      AccessibilityInfo.announceForAccessibility(message);
+    },
+    hideToast: () => setToast((currentToast) => ({ ...currentToast, isOpen: false })),
+  }));
 
   useEffect(() => {
     if (!toast.isOpen) return undefined;
-    const timer = setTimeout(() => setToast({ ...toast, isOpen: false }), durations.toast);
+    const timer = setTimeout(controls.hideToast, durations.toast);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, controls]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -33,7 +36,7 @@ export function ToastProvider({ children }) {
   }));
 
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       <ToastOffsetContext value={setOffset}>{children}</ToastOffsetContext>
       {isMounted && (
         <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.anchor, { bottom }]}>

@@ -21,7 +21,7 @@ function MainText({ text }) {
       <Banner
         tone="warning"
         title="Unreadable card"
-        message="Its text is damaged. Tap the pencil to rewrite or delete it."
+        message="Its text is damaged. Tap the pencil to fix it."
       />
     );
   const variant = getTextVariant(text);

@@ -53,9 +53,7 @@ export function ExportContentFields({ form, decks }) {
         <SwitchRow
           icon="trending-up"
           label="Include progress"
-          description={
-            includesProgress ? 'Keeps due dates and reviews' : 'Every card starts as new'
-          }
+          description={includesProgress ? 'Due dates and reviews' : 'Every card starts as new'}
           isOn={includesProgress}
           onChange={(isOn) => form.setValue('includesProgress', isOn)}
         />

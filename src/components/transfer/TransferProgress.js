@@ -8,7 +8,7 @@ const STAGES = {
   writing: { icon: 'lock', label: 'Saving the file', range: [0.7, 1] },
   reading: { icon: 'file-text', label: 'Reading the file', range: [0, 1] },
   checking: { icon: 'unlock', label: 'Checking the cards', range: [0, 1] },
-  importing: { icon: 'download', label: 'Adding your cards', range: [0, 1] },
+  importing: { icon: 'download', label: 'Adding your cards', range: [0, 0.95] },
 };
 
 /** The screen of a running `mutation` from useTransfer. */

@@ -2,6 +2,8 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, use, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
+import { useToast } from '../../hooks/useToast';
+
 const OverlayCountContext = createContext(null);
 
 /**
@@ -24,13 +26,15 @@ export function OverlayHost({ children }) {
 /** While `isOpen`, hides the screen from screen readers and sends Android's back to `onClose`. */
 export function useModalBehavior(isOpen, onClose) {
   const setOverlayCount = use(OverlayCountContext);
+  const { hideToast } = useToast();
 
   useEffect(() => {
     if (!isOpen) return undefined;
     Keyboard.dismiss();
+    hideToast();
     setOverlayCount((count) => count + 1);
     return () => setOverlayCount((count) => count - 1);
-  }, [isOpen, setOverlayCount]);
+  }, [isOpen, hideToast, setOverlayCount]);
 
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return undefined;

@@ -36,7 +36,7 @@ export function BiometricOffer() {
       <EmptyState
         icon="unlock"
         title={`${getBiometricUnlockLabel(status.kind)}?`}
-        message="Skip typing your encryption password on this phone. You'll still need it on a new one."
+        message="Open your cards without typing. A new phone still needs your password."
       />
     </Screen>
   );

@@ -17,7 +17,7 @@ export function VaultSetupForm({ secondaryAction }) {
       <Checkbox
         control={form.control}
         name="isAcknowledged"
-        label="I understand that if I lose it, I lose my cards"
+        label="I understand it can't be recovered"
       />
       <Button
         label="Set encryption password"
