@@ -42,6 +42,7 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
+      curly: ['error', 'multi-line'],
       'no-empty': 'error',
       'prefer-const': 'error',
     },

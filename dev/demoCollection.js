@@ -34,8 +34,9 @@ export async function createDemoCollection(store, api) {
   clock.setTime(getStudyDayStart(now, -HISTORY_DAY_COUNT));
   await updateSettings(store, { newPerDay: 2 });
   const deckIds = [];
-  for (const id of LIBRARY_DECK_IDS)
+  for (const id of LIBRARY_DECK_IDS) {
     deckIds.push(await importLibraryDeck(store, await api.getLibraryDeck(id)));
+  }
 
   for (let dayOffset = -HISTORY_DAY_COUNT; dayOffset < 0; dayOffset += 1) {
     if (SKIPPED_DAY_OFFSETS.includes(dayOffset)) continue;

@@ -19,8 +19,9 @@ export async function startTestServer() {
     await exit;
   }
 
-  for await (const line of createInterface(child.stdout))
+  for await (const line of createInterface(child.stdout)) {
     return { ...JSON.parse(line), stopServer };
+  }
   throw new Error('dev.test_server exited before it printed its address');
 }
 

@@ -33,8 +33,9 @@ export function openTab(page, name) {
 }
 
 export async function fillFields(page, valuesByLabel) {
-  for (const [label, value] of Object.entries(valuesByLabel))
+  for (const [label, value] of Object.entries(valuesByLabel)) {
     await findField(page, label).fill(value);
+  }
 }
 
 export async function signUp(page, email) {

@@ -13,8 +13,9 @@ export default function ResetScreen() {
   const requestReset = useRequestReset();
   const submitForm = () => form.submitTo(requestReset);
 
-  if (requestReset.isSuccess)
+  if (requestReset.isSuccess) {
     return <ResetCodeStep {...requestReset.data} onBack={requestReset.reset} />;
+  }
   const footer = (
     <>
       <ErrorBanner error={requestReset.error} messagesByStatus={RESET_MESSAGES_BY_STATUS} />

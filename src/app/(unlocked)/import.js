@@ -47,8 +47,9 @@ export default function ImportScreen() {
     );
   }
   const stepProps = { file, onPickFile: openPicker };
-  if (file.envelope)
+  if (file.envelope) {
     return <ImportPassword key={pickCount} {...stepProps} onDecrypted={handleDecrypted} />;
+  }
   const PreviewStep = file.text ? TextDeckImport : ImportConfirmation;
   return <PreviewStep key={pickCount} {...stepProps} onImported={handleImported} />;
 }

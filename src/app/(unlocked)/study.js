@@ -28,8 +28,9 @@ export default function StudyScreen() {
   }
 
   const summary = summarizeStudySession(sessionQuery.data);
-  if (!card)
+  if (!card) {
     return <Summary summary={summary} deckId={deckId} error={stepError} onUndo={undoRating} />;
+  }
   return (
     <Screen
       isScrollable={false}

@@ -29,11 +29,12 @@ const EXAMPLE_TOPICS = [
 ];
 
 function describeFailure(error) {
-  if (hasStatus(error, 429))
+  if (hasStatus(error, 429)) {
     return {
       title: 'Daily limit reached',
       message: 'You can generate 20 drafts a day. Come back tomorrow.',
     };
+  }
   const message = hasStatus(error, 503)
     ? "AI generation isn't available right now."
     : 'Your topic is still here.';

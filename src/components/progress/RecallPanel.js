@@ -9,10 +9,12 @@ import { RecallChart } from './RecallChart';
 const TARGET_TOLERANCE = 0.025;
 
 function compareWithTarget(recall, targetRetention) {
-  if (recall < targetRetention - TARGET_TOLERANCE)
+  if (recall < targetRetention - TARGET_TOLERANCE) {
     return { label: 'Below target', icon: 'arrow-down', color: 'hard' };
-  if (recall > targetRetention + TARGET_TOLERANCE)
+  }
+  if (recall > targetRetention + TARGET_TOLERANCE) {
     return { label: 'Above target', icon: 'arrow-up', color: 'good' };
+  }
   return { label: 'On target', icon: 'check', color: 'good' };
 }
 

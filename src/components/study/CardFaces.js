@@ -16,7 +16,7 @@ function MainText({ text }) {
     if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 
-  if (!text)
+  if (!text) {
     return (
       <Banner
         tone="warning"
@@ -24,6 +24,7 @@ function MainText({ text }) {
         message="Its text is damaged. Tap the pencil to fix it."
       />
     );
+  }
   const variant = getTextVariant(text);
   return (
     <Text variant={variant} isCentered={variant !== 'cardSmall'}>

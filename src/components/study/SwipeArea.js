@@ -67,8 +67,9 @@ export function SwipeArea({ isEnabled, outcomes, onRate, children }) {
     .activeOffsetX([-spacing.md, spacing.md])
     .failOffsetY([-spacing.xl, spacing.xl])
     .onUpdate(({ translationX }) => {
-      if (isPastThreshold(translationX) && !isPastThreshold(offset.get()))
+      if (isPastThreshold(translationX) && !isPastThreshold(offset.get())) {
         scheduleOnRN(playSelection);
+      }
       offset.set(translationX);
     })
     .onEnd(({ translationX }, isCompleted) => {

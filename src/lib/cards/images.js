@@ -30,8 +30,9 @@ async function insertImage(store, transaction, base64) {
 export async function attachImage(store, transaction, image) {
   if (!image) return null;
   const id = image.id ?? (await insertImage(store, transaction, image.base64));
-  if (await getImageRow(transaction, id))
+  if (await getImageRow(transaction, id)) {
     await enqueueRows(transaction, CARD_IMAGES.entity, [{ id }]);
+  }
   return id;
 }
 

@@ -29,8 +29,9 @@ async function uploadImage(runtime, { itemId, id, localPath }) {
   const { api, database, fileStore } = runtime;
   try {
     // Images are immutable, and edits and resyncs queue many that the server already has.
-    if (!(await api.checkImage(id)))
+    if (!(await api.checkImage(id))) {
       await api.uploadImage(id, await fileStore.getUploadPart(localPath));
+    }
   } catch (error) {
     if (hasStatus(error, 400, 413, 422)) {
       await database.runTransaction((transaction) =>

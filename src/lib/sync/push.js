@@ -16,8 +16,9 @@ async function handlePushError(runtime, batch, error) {
     throw error;
   }
   await runtime.database.runTransaction(async (transaction) => {
-    for (const { itemId, message } of rejectedItems)
+    for (const { itemId, message } of rejectedItems) {
       await rejectQueueItem(transaction, itemId, message);
+    }
   });
 }
 

@@ -11,8 +11,9 @@ export default function EditCardScreen() {
   // Restored input stays editable even if the card was deleted while the vault was locked.
   const card = restoredInput?.card ?? cardQuery.data;
 
-  if (card)
+  if (card) {
     return <CardEditor card={card} deckId={card.deckId} restoredValues={restoredInput?.values} />;
+  }
   return (
     <Screen header={<Header title="Edit card" />}>
       <QueryView query={cardQuery}>

@@ -12,8 +12,9 @@ beforeEach(async () => {
 });
 
 test('listDecks sorts by name, with numbers by value', async () => {
-  for (const name of ['Unit 10', 'biology', 'Unit 2', 'Économie'])
+  for (const name of ['Unit 10', 'biology', 'Unit 2', 'Économie']) {
     await createTestDeck(store, { name });
+  }
 
   const decks = await listDecks(store);
 

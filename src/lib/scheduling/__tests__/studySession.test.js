@@ -29,8 +29,9 @@ beforeEach(async () => {
 
 async function rateCards(session, ratings) {
   let currentSession = session;
-  for (const rating of ratings)
+  for (const rating of ratings) {
     currentSession = await rateCurrentCard(store, currentSession, rating);
+  }
   return currentSession;
 }
 
