@@ -12,21 +12,20 @@ export function ImportPassword({ file, onPickFile, onDecrypted }) {
   const submitForm = () => form.submitTo(previewImport, onDecrypted);
 
   if (previewImport.progress) return <TransferProgress title="Import" mutation={previewImport} />;
+  const footer = (
+    <>
+      <TransferErrorBanner error={previewImport.error} />
+      <Button
+        label="Open file"
+        icon="unlock"
+        isBusy={previewImport.isPending}
+        onPress={submitForm}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      header={<Header title="Import" />}
-      footer={
-        <>
-          <TransferErrorBanner error={previewImport.error} />{' '}
-          <Button
-            label="Open file"
-            icon="unlock"
-            isBusy={previewImport.isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
-    >
+    <Screen header={<Header title="Import" />} footer={footer}>
       <FilePanel file={file} onPickFile={onPickFile} />
       <PasswordField
         control={form.control}
