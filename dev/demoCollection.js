@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { importLibraryDeck } from '../src/lib/cards/libraryImport';
 import { updateSettings } from '../src/lib/cards/settings';
 import { getStudyDayStart } from '../src/lib/scheduling/studyDay';
@@ -6,7 +8,7 @@ import { rateCurrentCard, startStudySession } from '../src/lib/scheduling/studyS
 const HISTORY_DAY_COUNT = 90;
 const SKIPPED_DAY_OFFSETS = [-79, -65, -64, -51, -38, -37, -24];
 const LIBRARY_DECK_IDS = ['everyday-spanish', 'world-capitals', 'human-body', 'music-theory'];
-const STUDY_TIME_OFFSET_MS = 15 * 3_600_000;
+const STUDY_TIME_OFFSET_MS = 15 * millisecondsInHour;
 const CARD_DURATION_MS = 9000;
 
 /** A deterministic mix of ratings in which about one in ten is Again. */
@@ -41,7 +43,7 @@ export async function createDemoCollection(store, api) {
   for (let dayOffset = -HISTORY_DAY_COUNT; dayOffset < 0; dayOffset += 1) {
     if (SKIPPED_DAY_OFFSETS.includes(dayOffset)) continue;
     clock.setTime(getStudyDayStart(now, dayOffset) + STUDY_TIME_OFFSET_MS);
-    // The decks take turns to supply the day's new cards.
+    // The day's new cards come from one deck, chosen round-robin.
     await studyDeck(deckIds.at(dayOffset % deckIds.length));
     await studyDeck(null);
   }

@@ -51,7 +51,7 @@ export function deleteQueueItems(transaction, itemIds) {
   ]);
 }
 
-export function incrementAttempts(transaction, itemIds) {
+export function incrementAttemptCounts(transaction, itemIds) {
   return transaction.runStatement(
     `UPDATE sync_queue SET attempts = attempts + 1 WHERE ${MATCHES_JSON_IDS}`,
     [JSON.stringify(itemIds)],

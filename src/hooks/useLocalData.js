@@ -6,15 +6,18 @@ import { useEffect, useRef } from 'react';
 import { useCardStore, useRuntime } from './useRuntime';
 import { combineCleanups, subscribeToEvent } from '../lib/events';
 
+/** The first element of the key of every query that a data change invalidates. */
+export const LOCAL_KEY_PREFIX = 'local';
+
 /** Query options for results that change with time alone, because cards fall due. */
 export const TIME_DEPENDENT = { refetchInterval: 30_000 };
 
 /**
- * A covered screen does not refetch, so a rating never pays for the screens beneath Study. It keeps
- * its data, so a list does not return to its first page.
+ * An unfocused screen does not refetch, so a rating runs no query of the screens beneath Study. It
+ * keeps its data, so a list does not return to its first page.
  */
 export function useLocalQueryOptions(key, { enabled = true, ...options } = {}) {
-  return { ...options, queryKey: ['local', ...key], enabled: useIsFocused() && enabled };
+  return { ...options, queryKey: [LOCAL_KEY_PREFIX, ...key], enabled: useIsFocused() && enabled };
 }
 
 /** Queries the card store with `readData(store)`, and again after every change. */
@@ -26,10 +29,10 @@ export function useLocalQuery(key, readData, options) {
 async function invalidateLocalQueries(queryClient) {
   // Invalidation alone does not restart a first fetch, which may have read before the change.
   await queryClient.cancelQueries({
-    queryKey: ['local'],
+    queryKey: [LOCAL_KEY_PREFIX],
     predicate: (query) => query.state.data === undefined,
   });
-  await queryClient.invalidateQueries({ queryKey: ['local'] });
+  await queryClient.invalidateQueries({ queryKey: [LOCAL_KEY_PREFIX] });
 }
 
 export function useLocalQueryInvalidation() {

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useLocalQuery, useStoreMutation } from './useLocalData';
+import { LOCAL_KEY_PREFIX, useLocalQuery, useStoreMutation } from './useLocalData';
 import { useRuntime } from './useRuntime';
 import { useToast } from './useToast';
 import { getSettings } from '../db/settings';
@@ -17,7 +17,7 @@ export function useSettings() {
 export function useUpdateSettings() {
   const queryClient = useQueryClient();
   const { showErrorToast } = useToast();
-  const queryKey = ['local', 'settings'];
+  const queryKey = [LOCAL_KEY_PREFIX, 'settings'];
   return useStoreMutation(updateSettings, {
     onMutate: (changes) =>
       queryClient.setQueryData(queryKey, (settings) => ({ ...settings, ...changes })),
@@ -42,7 +42,8 @@ export function useReminderPermissionPrompt() {
   useEffect(() => {
     if (!isEnabled) return;
     requestReminderPermission(runtime).then(
-      (permission) => queryClient.setQueryData(['local', 'reminderPermission'], permission),
+      (permission) =>
+        queryClient.setQueryData([LOCAL_KEY_PREFIX, 'reminderPermission'], permission),
       logError,
     );
   }, [isEnabled, runtime, queryClient]);

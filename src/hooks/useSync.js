@@ -4,7 +4,12 @@ import { useStore } from 'zustand';
 import { useLocalQuery, useRuntimeMutation } from './useLocalData';
 import { useRuntime } from './useRuntime';
 import { estimateReviewLogCount } from '../db/reviewLogs';
-import { getSyncPhase, getSyncSummary, listFailedItems, retrySync } from '../lib/sync/syncSummary';
+import {
+  describeRejectedItems,
+  getSyncPhase,
+  getSyncSummary,
+  retrySync,
+} from '../lib/sync/syncSummary';
 
 export function useIsOnline() {
   return useStore(useRuntime().syncEngine.status, (status) => status.isOnline);
@@ -33,8 +38,8 @@ export function useSyncStatus() {
   });
 }
 
-export function useFailedItems() {
-  return useQueueQuery('failedItems', listFailedItems) ?? [];
+export function useRejectedItems() {
+  return useQueueQuery('rejectedItems', describeRejectedItems) ?? [];
 }
 
 export function useDownloadedReviewCount() {

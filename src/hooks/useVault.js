@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useRuntimeMutation } from './useLocalData';
@@ -53,7 +53,7 @@ export function usePasswordStrength(password) {
   const query = useQuery({
     queryKey: ['passwordStrength', password],
     queryFn: () => (password ? estimatePasswordStrength(password) : 0),
-    placeholderData: (previousScore) => previousScore,
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
   return query.data ?? 0;

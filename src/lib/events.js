@@ -1,6 +1,6 @@
 /**
  * Events of `runtime.events`:
- * - localChange: a write on this device committed; the payload is its subject (see commitChange)
+ * - localChange: a write on this device finished; the payload is its subject (see commitChange)
  * - remoteChange: pulled rows committed
  * - studyEnd: a study session finished or was closed
  */

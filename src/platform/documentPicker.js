@@ -7,7 +7,7 @@ import { deleteIfExists, runWithFileHandle } from './fileStore';
 const PICKER_OPTIONS = {
   // Providers disagree on the types of .csv and .tsv files, so a filter would hide valid ones.
   type: '*/*',
-  // iOS always hands over a copy in the app's inbox. Copying it again would leave that one behind.
+  // iOS always returns a copy in the app's inbox. With a second copy, that one would not be deleted.
   copyToCacheDirectory: Platform.OS === 'android',
 };
 

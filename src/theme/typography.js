@@ -1,5 +1,5 @@
 // One family per weight: Android does not combine fontFamily with fontWeight.
-export const fonts = {
+const fonts = {
   regular: 'PlusJakartaSans_400Regular',
   semibold: 'PlusJakartaSans_600SemiBold',
   bold: 'PlusJakartaSans_700Bold',

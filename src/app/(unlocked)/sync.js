@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import { SYNC_PHASES } from '../../components/sync/syncPhases';
@@ -14,7 +15,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useFailedItems, useSyncNow, useSyncStatus } from '../../hooks/useSync';
+import { useRejectedItems, useSyncNow, useSyncStatus } from '../../hooks/useSync';
 import { formatCount } from '../../lib/text';
 
 const ENTITY_NAMES = {
@@ -27,12 +28,12 @@ const ENTITY_NAMES = {
 
 function formatLastSync(lastSyncedAt, now) {
   if (lastSyncedAt === null) return 'Never';
-  return now - lastSyncedAt < 60_000
+  return now - lastSyncedAt < millisecondsInMinute
     ? 'Just now'
     : formatDistanceStrict(lastSyncedAt, now, { addSuffix: true });
 }
 
-function describeFailure({ entity, title }) {
+function describeRejection({ entity, title }) {
   if (entity === 'image') return 'Your account may be out of image storage.';
   return title ? "The server didn't accept it. Try editing it." : "The server didn't accept it.";
 }
@@ -40,7 +41,7 @@ function describeFailure({ entity, title }) {
 export default function SyncScreen() {
   const now = useRuntime().clock.now();
   const status = useSyncStatus();
-  const failedItems = useFailedItems();
+  const rejectedItems = useRejectedItems();
   const syncNow = useSyncNow();
   const isOffline = status?.phase === 'offline';
 
@@ -85,15 +86,15 @@ export default function SyncScreen() {
           </ListGroup>
         </>
       )}
-      {failedItems.length > 0 && (
+      {rejectedItems.length > 0 && (
         <Section title="Couldn't sync">
           <ListGroup>
-            {failedItems.map((item) => (
+            {rejectedItems.map((item) => (
               <ListRow
                 key={item.id}
                 icon="alert-triangle"
                 label={item.title ?? ENTITY_NAMES[item.entity]}
-                description={describeFailure(item)}
+                description={describeRejection(item)}
               />
             ))}
           </ListGroup>

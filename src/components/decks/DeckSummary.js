@@ -2,7 +2,7 @@ import { useStudyPlan } from '../../hooks/useDecks';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatNumber } from '../../lib/text';
 import { describeNextStudy } from '../study/nextStudy';
-import { Column, Feature, IconTile, Panel, Row, StatRow, Text } from '../ui';
+import { buildCountStat, Column, Feature, IconTile, Panel, Row, StatRow, Text } from '../ui';
 
 function getNameVariant(name) {
   if (name.length <= 24) return 'title';
@@ -37,10 +37,7 @@ export function DeckSummary({ deck }) {
         <Panel variant="hero">
           <StatRow
             stats={[
-              {
-                label: deck.totalCount === 1 ? 'Card' : 'Cards',
-                value: formatNumber(deck.totalCount),
-              },
+              buildCountStat(deck.totalCount, 'Card'),
               { label: 'Due', value: formatNumber(deck.dueCount), color: 'good' },
               { label: 'New', value: formatNumber(deck.newCount), color: 'accentText' },
             ]}

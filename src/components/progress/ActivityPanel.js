@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCount, formatNumber } from '../../lib/text';
 import { colors, heatmapColors, radii, spacing } from '../../theme';
-import { Column, Panel, Row, StatRow, Text } from '../ui';
+import { buildCountStat, Column, Panel, Row, StatRow, Text } from '../ui';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
@@ -36,7 +36,7 @@ export function ActivityPanel({ weeks }) {
     <Panel>
       <StatRow
         stats={[
-          { label: reviewCount === 1 ? 'Review' : 'Reviews', value: formatNumber(reviewCount) },
+          buildCountStat(reviewCount, 'Review'),
           {
             label: activeDays.length === 1 ? 'Day studied' : 'Days studied',
             value: formatNumber(activeDays.length),

@@ -6,8 +6,8 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useHasDelayElapsed } from '../../hooks/useTimers';
 import { formatDuration } from '../../lib/scheduling/timeLabels';
-import { formatNumber } from '../../lib/text';
 import {
+  buildCountStat,
   Button,
   Column,
   ErrorBanner,
@@ -66,10 +66,7 @@ export function Summary({ summary, deckId, error, onUndo }) {
           <Panel variant="hero">
             <StatRow
               stats={[
-                {
-                  label: summary.reviewedCount === 1 ? 'Card' : 'Cards',
-                  value: formatNumber(summary.reviewedCount),
-                },
+                buildCountStat(summary.reviewedCount, 'Card'),
                 { label: 'Time spent', value: formatDuration(summary.durationMs) },
               ]}
             />

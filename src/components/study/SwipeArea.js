@@ -57,7 +57,7 @@ export function SwipeArea({ isEnabled, outcomes, onRate, children }) {
 
   async function commitSwipe(direction) {
     await onRate(direction > 0 ? 'good' : 'again');
-    // Brings the card back if the rating could not be saved. Otherwise it is being unmounted.
+    // Resets the offset if the rating could not be saved. Otherwise the card is being unmounted.
     offset.set(withTiming(0, TIMING));
   }
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { useImportPayload } from '../../hooks/useTransfer';
-import { formatCount, formatNumber, formatPercent } from '../../lib/text';
+import { formatCount, formatPercent } from '../../lib/text';
 import {
+  buildCountStat,
   Button,
   Header,
   ListGroup,
@@ -24,10 +25,6 @@ function describeSettings({ newPerDay, targetRetention, reminderEnabled, reminde
     `${formatPercent(targetRetention)} target retention`,
     reminderEnabled ? `reminder at ${reminderTime}` : 'no reminder',
   ].join(', ');
-}
-
-function buildStat(count, noun) {
-  return { label: count === 1 ? noun : `${noun}s`, value: formatNumber(count) };
 }
 
 export function ImportConfirmation({ file, onPickFile, onImported }) {
@@ -57,9 +54,9 @@ export function ImportConfirmation({ file, onPickFile, onImported }) {
       <FilePanel file={file} onPickFile={onPickFile}>
         <StatRow
           stats={[
-            buildStat(cardCount, 'Card'),
-            buildStat(imageCount, 'Image'),
-            buildStat(reviewCount, 'Review'),
+            buildCountStat(cardCount, 'Card'),
+            buildCountStat(imageCount, 'Image'),
+            buildCountStat(reviewCount, 'Review'),
           ]}
         />
       </FilePanel>

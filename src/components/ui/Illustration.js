@@ -42,8 +42,8 @@ function SideCard({ transform }) {
   );
 }
 
-/** A fan of three cards. The front one shows the Feather `icon`, or `children`. */
-export function Illustration({ icon, children }) {
+/** A fan of three cards. The front one shows the Feather `icon`. */
+export function Illustration({ icon }) {
   const id = useId();
   const isCompact = useIsCompact();
   const height = isCompact ? sizes.compactIllustration : sizes.illustration;
@@ -72,7 +72,7 @@ export function Illustration({ icon, children }) {
         </G>
       </Svg>
       <View style={styles.emblem}>
-        {children ?? <Icon name={icon} size={isCompact ? 'xl' : 'xxl'} color="onAccent" />}
+        <Icon name={icon} size={isCompact ? 'xl' : 'xxl'} color="onAccent" />
       </View>
     </View>
   );

@@ -79,12 +79,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
-  scrollContent: {
-    flexGrow: 1,
-    gap: spacing.xl,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
+  scrollContent: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.xl },
   fixedContent: { flex: 1 },
   fade: {
     position: 'absolute',

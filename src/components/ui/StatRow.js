@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
+import { formatNumber } from '../../lib/text';
 import { colors, maxFontScales, spacing } from '../../theme';
+
+export function buildCountStat(count, noun) {
+  return { label: count === 1 ? noun : `${noun}s`, value: formatNumber(count) };
+}
 
 /** @param {{stats: {label: string, value: string, color?: string}[]}} props */
 export function StatRow({ stats }) {

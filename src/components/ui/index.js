@@ -24,7 +24,7 @@ export { SearchField } from './SearchField';
 export { Sheet, SheetBody } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { SliderField } from './SliderField';
-export { StatRow } from './StatRow';
+export { buildCountStat, StatRow } from './StatRow';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { PasswordField, TextField } from './TextField';

@@ -11,7 +11,7 @@ const INITIAL_STATE = {
   isInBackground: false,
 };
 
-export function reduceSession(state, action) {
+function reduceSession(state, action) {
   switch (action.type) {
     case 'restored':
       return { ...state, account: action.account, token: action.token, hasVault: action.hasVault };
@@ -48,6 +48,10 @@ export function getSessionStatus({ account, token, hasVault, store }) {
   if (!token) return 'expired';
   if (!hasVault) return 'needsVault';
   return store ? 'unlocked' : 'locked';
+}
+
+export function canSync({ token, hasVault }) {
+  return Boolean(token) && hasVault;
 }
 
 export function createSession() {

@@ -5,10 +5,10 @@
  */
 import { z } from 'zod';
 
-import { countCharacters, fitsLength } from '../text';
+import { countCharacters } from '../text';
 import { addCards } from './cards';
 import { createDeck } from './decks';
-import { cardSchema } from './schemas';
+import { buildTextSchema, cardSchema } from './schemas';
 
 const MIN_TOPIC_LENGTH = 10;
 export const MAX_TOPIC_LENGTH = 500;
@@ -16,17 +16,10 @@ export const CARD_COUNT_RANGE = { min: 5, max: 50 };
 export const DEFAULT_CARD_COUNT = 20;
 
 export const generationSchema = z.object({
-  topic: z
-    .string()
-    .trim()
-    .refine(
-      (text) => countCharacters(text) >= MIN_TOPIC_LENGTH,
-      `Describe the topic in at least ${MIN_TOPIC_LENGTH} characters`,
-    )
-    .refine(
-      (text) => fitsLength(text, MAX_TOPIC_LENGTH),
-      `Use at most ${MAX_TOPIC_LENGTH} characters`,
-    ),
+  topic: buildTextSchema(MAX_TOPIC_LENGTH).refine(
+    (text) => countCharacters(text) >= MIN_TOPIC_LENGTH,
+    `Describe the topic in at least ${MIN_TOPIC_LENGTH} characters`,
+  ),
   count: z.int().min(CARD_COUNT_RANGE.min).max(CARD_COUNT_RANGE.max),
 });
 

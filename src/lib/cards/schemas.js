@@ -38,7 +38,7 @@ export function resolveDeckIcon(icon) {
   return DECK_ICONS.includes(icon) ? icon : DECK_ICONS[0];
 }
 
-function buildTextSchema(maxLength) {
+export function buildTextSchema(maxLength) {
   const message = `Use at most ${formatNumber(maxLength)} characters`;
   return z
     .string()

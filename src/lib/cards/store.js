@@ -7,7 +7,7 @@ export function createCardStore({ database, crypto, clock, fileStore, events }, 
 }
 
 /**
- * Runs a local write in one transaction, then tells the screens, sync and reminders about it.
+ * Runs a local write in one transaction, then emits localChange with `subject`.
  *
  * @param {'content' | 'rating' | 'settings'} subject
  */
@@ -17,7 +17,10 @@ export async function commitChange(store, subject, callback) {
   return result;
 }
 
-/** Runs `callback` with a store whose reads and writes all belong to one transaction. */
+/**
+ * Runs `callback` with a store whose reads and writes all belong to one transaction. localChange is
+ * then emitted before the commit; the listeners' queries wait for it at the database's mutex.
+ */
 export function runAtomically(store, callback) {
   return store.database.runTransaction((transaction) => {
     const runTransaction = (nestedCallback) => nestedCallback(transaction);

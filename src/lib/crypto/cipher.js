@@ -1,7 +1,7 @@
 import { decodeBase64, decodeUtf8, encodeBase64, encodeUtf8 } from './encoding';
 
 export const NONCE_BYTES = 24;
-export const TAG_BYTES = 16;
+const TAG_BYTES = 16;
 const PADDING_BLOCK_BYTES = 32;
 const PADDING_MARKER = 0x80;
 

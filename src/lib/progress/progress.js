@@ -8,7 +8,7 @@ import { countDueCards } from '../../db/studyQueue';
 import { decryptRow } from '../cards/rowEncryption';
 import { getStudyDayRange, getStudyDayStart } from '../scheduling/studyDay';
 
-export const WEEK_COUNT = 12;
+const WEEK_COUNT = 12;
 export const RECALL_DAY_COUNT = 30;
 const FORECAST_DAY_COUNT = 7;
 const LAPSED_CARD_COUNT = 5;

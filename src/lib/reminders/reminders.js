@@ -49,36 +49,36 @@ export async function requestReminderPermission(runtime) {
 /** Refreshes the reminders whenever their counts can change. Returns a function that stops. */
 export function startReminderTriggers(runtime) {
   const { appState, events } = runtime;
-  const debouncedRefresh = debounce(refreshNow, REFRESH_DEBOUNCE_MS);
+  const debouncedRefresh = debounce(runRefresh, REFRESH_DEBOUNCE_MS);
   let isOutdated = false;
 
-  function refreshNow() {
+  function runRefresh() {
     isOutdated = false;
     debouncedRefresh.cancel();
     refreshReminders(runtime).catch(logError);
   }
 
-  function refreshSoon() {
+  function scheduleRefresh() {
     isOutdated = true;
     debouncedRefresh();
   }
 
-  // A plan counts a month of due cards. Ratings wait for studyEnd, which keeps their cost flat.
+  // A plan counts a month of due cards. Ratings wait for studyEnd, which keeps their cost constant.
   function handleLocalChange(subject) {
     if (subject === 'rating') isOutdated = true;
-    else refreshSoon();
+    else scheduleRefresh();
   }
 
   // The system can suspend a background app between cancelling and scheduling.
   function handleAppStateChange(isForeground) {
-    if (isForeground || isOutdated) refreshNow();
+    if (isForeground || isOutdated) runRefresh();
   }
 
-  refreshSoon();
+  scheduleRefresh();
   return combineCleanups([
     subscribeToEvent(events, 'localChange', handleLocalChange),
-    subscribeToEvent(events, 'remoteChange', refreshSoon),
-    subscribeToEvent(events, 'studyEnd', refreshSoon),
+    subscribeToEvent(events, 'remoteChange', scheduleRefresh),
+    subscribeToEvent(events, 'studyEnd', scheduleRefresh),
     appState.subscribe(handleAppStateChange),
     debouncedRefresh.cancel,
   ]);

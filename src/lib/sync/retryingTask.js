@@ -3,6 +3,8 @@ import { Mutex } from 'async-mutex';
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
+export const IDLE_TASK_STATUS = { isRunning: false, failureCount: 0, error: null };
+
 export function getRetryDelayMs(failureCount) {
   return Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }
@@ -13,7 +15,7 @@ export function getRetryDelayMs(failureCount) {
  */
 export function createRetryingTask({ operation, canRun, onStatusChange }) {
   const requestMutex = new Mutex();
-  let status = { isRunning: false, failureCount: 0, error: null };
+  let status = IDLE_TASK_STATUS;
   let isRequested = false;
   let completion = Promise.resolve();
   let retryTimer = null;

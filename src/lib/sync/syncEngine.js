@@ -2,11 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { downloadImages, uploadImages } from './imageTransfer';
 import { hasPendingRows } from './pushBatch';
-import { createRetryingTask } from './retryingTask';
+import { createRetryingTask, IDLE_TASK_STATUS } from './retryingTask';
 import { syncRows } from './syncRows';
 import { readSyncState } from './syncState';
-
-const IDLE_TASK_STATUS = { isRunning: false, failureCount: 0, error: null };
+import { canSync } from '../account/sessionState';
 
 /**
  * Runs row sync, image upload and image download as separate tasks, so that a slow image never
@@ -88,8 +87,7 @@ export function createSyncEngine(runtime) {
 
     /** Does nothing without a session token and a vault. */
     start() {
-      const { token, hasVault } = runtime.session.getState();
-      if (status.getState().isStarted || !token || !hasVault) return;
+      if (status.getState().isStarted || !canSync(runtime.session.getState())) return;
       updateStatus({ isStarted: true });
       syncNow();
     },

@@ -27,7 +27,7 @@ async function getItemTitle(store, { entity, entityId }) {
 }
 
 /** Returns the queue items that the server rejected; `title` is a deck's name or a card's front. */
-export async function listFailedItems(store) {
+export async function describeRejectedItems(store) {
   const items = await listRejectedItems(store.database, MAX_LISTED_ITEM_COUNT);
   return Promise.all(
     items.map(async (item) => ({ ...item, title: await getItemTitle(store, item) })),

@@ -4,6 +4,7 @@ import { combineCleanups, subscribeToEvent } from '../events';
 import { logError } from '../logging';
 import { recoverDecksIfUnlocked } from './deckRecovery';
 import { connectLiveUpdates } from './liveUpdates';
+import { canSync } from '../account/sessionState';
 
 const WRITE_DEBOUNCE_MS = 2000;
 
@@ -42,20 +43,21 @@ export function startSyncTriggers(runtime) {
   );
 
   function handleSessionChange(state, previousState) {
-    const canSync = Boolean(state.token) && state.hasVault;
-    const couldSync = Boolean(previousState.token) && previousState.hasVault;
-    if (canSync && !couldSync) syncEngine.start();
-    if (!canSync && couldSync) syncEngine.stop();
+    if (canSync(state) && !canSync(previousState)) syncEngine.start();
+    if (!canSync(state) && canSync(previousState)) syncEngine.stop();
     if (state.store && !previousState.store) recoverDecksIfUnlocked(runtime).catch(logError);
+  }
+
+  // Timers stop in the background, so a debounced write is pushed before that.
+  function handleAppStateChange(isForeground) {
+    if (isForeground) syncEngine.syncNow();
+    else syncAfterWrite.flush();
   }
 
   const stopTriggers = combineCleanups([
     session.subscribe(handleSessionChange),
     connectivity.subscribe(syncEngine.setOnline),
-    // Timers stop in the background, so a debounced write is pushed before that.
-    appState.subscribe((isForeground) =>
-      isForeground ? syncEngine.syncNow() : syncAfterWrite.flush(),
-    ),
+    appState.subscribe(handleAppStateChange),
     subscribeToEvent(events, 'localChange', syncAfterWrite),
     subscribeToEvent(events, 'remoteChange', syncEngine.downloadImages),
     startLiveUpdates(runtime),

@@ -99,7 +99,9 @@ export async function buildPayload(runtime, store, { deckId, includesProgress },
     }
   }
 
-  await (includesProgress ? withCardIdIndex(store.database, appendDecks) : appendDecks());
+  if (includesProgress) await withCardIdIndex(store.database, appendDecks);
+  else await appendDecks();
+
   if (!deckId) writer.appendRecord(await buildSettingsRecord(store, includesProgress));
   return { payload: writer.getPayload(), counts };
 }

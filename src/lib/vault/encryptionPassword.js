@@ -15,7 +15,7 @@ export class LockoutError extends Error {
   name = 'LockoutError';
 }
 
-/** Returns the master key if `password` opens the newest authentic vault, otherwise null. */
+/** Returns the master key if `password` decrypts the newest authentic vault, otherwise null. */
 async function findMasterKey(runtime, password) {
   const { database, crypto } = runtime;
   const storedVault = await readDeviceState(database, 'vault');

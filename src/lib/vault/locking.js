@@ -42,7 +42,8 @@ export function startAutoLock(runtime) {
     session.dispatch({ type: 'foregrounded' });
   }
 
-  return appState.subscribe((isForeground) =>
-    isForeground ? handleForeground() : handleBackground(),
-  );
+  return appState.subscribe((isForeground) => {
+    if (isForeground) handleForeground();
+    else handleBackground();
+  });
 }

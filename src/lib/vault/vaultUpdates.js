@@ -37,10 +37,11 @@ export function adoptNewerVault({ database, crypto }, masterKey) {
   });
 }
 
-/** Gives the stored vault back to a server that was restored from an older backup. */
+/** Uploads the stored vault to a server that was restored from an older backup. */
 async function uploadStoredVault({ api }, storedVault, serverVersion) {
   try {
-    await (serverVersion === null ? api.createVault(storedVault) : api.replaceVault(storedVault));
+    if (serverVersion === null) await api.createVault(storedVault);
+    else await api.replaceVault(storedVault);
   } catch (error) {
     // 409: the server already has this version or a later one.
     if (!hasStatus(error, 409)) throw error;

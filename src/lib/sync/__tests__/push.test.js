@@ -17,7 +17,7 @@ import { NetworkError } from '../../../api/errors';
 import { summarizeQueue } from '../../../db/syncQueue';
 import { updateCard } from '../../cards/cards';
 import { createDeck, deleteDeck } from '../../cards/decks';
-import { listFailedItems } from '../syncSummary';
+import { describeRejectedItems } from '../syncSummary';
 
 /** Returns an array that receives the JSON text of each push. */
 function recordPushBodies(device) {
@@ -87,7 +87,7 @@ test('an invalid row is listed with the field at fault', async () => {
 
   await syncDevices(deviceA);
 
-  expect(await listFailedItems(getStore(deviceA))).toMatchObject([
+  expect(await describeRejectedItems(getStore(deviceA))).toMatchObject([
     { title: invalidCard.front, lastError: expect.stringContaining('createdAt') },
   ]);
 });
