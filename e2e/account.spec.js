@@ -11,10 +11,10 @@ import {
   unlockApp,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createTestCard } from '../test-support/builders';
+import { createTestCard, TEST_IMAGE } from '../test-support/builders';
 import { createUnlockedDevice, generateEmail, getAccount } from '../test-support/devices';
 import { readServerImages } from '../test-support/privacy/storedData';
-import { findResetCode, listServerRows } from '../test-support/testServer';
+import { listServerRows, waitForResetCode } from '../test-support/testServer';
 
 test('a new learner signs up, sets an encryption password and reaches the empty Home', async ({
   page,
@@ -40,10 +40,8 @@ test('an e-mailed code resets the account password, and the vault still unlocks'
   await fillFields(page, { Email: email.toUpperCase() });
   await pressButton(page, 'Forgot password?');
   await pressButton(page, 'Send code');
-  await expect.poll(() => findResetCode(email)).toBeDefined();
-
   await fillFields(page, {
-    '6-digit code': await findResetCode(email),
+    '6-digit code': await waitForResetCode(email),
     'New password': 'the new account password',
   });
   await pressButton(page, 'Reset password');
@@ -53,9 +51,8 @@ test('an e-mailed code resets the account password, and the vault still unlocks'
 });
 
 test('deleting the account removes its sign-in, server rows and image files', async ({ page }) => {
-  const image = { base64: btoa('JPEG bytes') };
   const account = getAccount(
-    await openNewAccount(page, (store) => createTestCard(store, { image })),
+    await openNewAccount(page, (store) => createTestCard(store, { image: TEST_IMAGE })),
   );
   expect(readServerImages(account.id)).toHaveLength(1);
   await openTab(page, 'Settings');

@@ -1,6 +1,5 @@
-import path from 'node:path';
-
 import {
+  chooseImage,
   fillFields,
   findButton,
   findField,
@@ -8,29 +7,13 @@ import {
   openNewAccount,
   pressButton,
   rateShownCard,
-  signUp,
-  submitVaultSetup,
+  signUpAndCreateDeck,
   unlockApp,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createTestDeck } from '../test-support/builders';
-import { generateEmail } from '../test-support/devices';
 
-const IMAGE_PATH = path.join(__dirname, '..', 'assets', 'icon.png');
-
-async function chooseImage(page) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Gallery'),
-  ]);
-  await fileChooser.setFiles(IMAGE_PATH);
-  await expect(findButton(page, 'Remove image')).toBeVisible();
-}
-
-async function createDeckWithTwoCards(page) {
-  await pressButton(page, 'Create a deck');
-  await fillFields(page, { Name: 'Capitals' });
-  await pressButton(page, 'Create deck');
+async function addTwoCards(page) {
   await pressButton(page, 'Add card');
   await fillFields(page, { Front: 'Capital of Peru', Back: 'Lima' });
   await pressButton(page, 'Save and add another');
@@ -41,10 +24,8 @@ async function createDeckWithTwoCards(page) {
 }
 
 test("a new learner's deck, cards, image, rating and undo survive a restart", async ({ page }) => {
-  await signUp(page, generateEmail());
-  await submitVaultSetup(page);
-  await pressButton(page, 'Not now');
-  await createDeckWithTwoCards(page);
+  await signUpAndCreateDeck(page, 'Capitals');
+  await addTwoCards(page);
   await pressButton(page, 'Study');
   await rateShownCard(page, 'Easy');
   await rateShownCard(page, 'Easy');

@@ -3,17 +3,16 @@ import { readFile } from 'node:fs/promises';
 import { mapValues } from 'es-toolkit';
 
 import {
+  chooseImage,
   fillFields,
-  findButton,
   findText,
   openTab,
   pressButton,
   rateShownCard,
-  signUp,
-  submitVaultSetup,
+  signUpAndCreateDeck,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { ACCOUNT_PASSWORD, ENCRYPTION_PASSWORD, generateEmail } from '../test-support/devices';
+import { ACCOUNT_PASSWORD, ENCRYPTION_PASSWORD } from '../test-support/devices';
 import { addGpsTag, findMarkers } from '../test-support/privacy/markers';
 import { readDeviceFiles, readServerImages } from '../test-support/privacy/storedData';
 import { recordTraffic } from '../test-support/privacy/traffic';
@@ -47,25 +46,18 @@ function sliceScanData(jpeg) {
   return jpeg.subarray(middleIndex, middleIndex + 48);
 }
 
-async function createAccount(page) {
+async function createAccountWithDeck(page) {
   const response = page.waitForResponse('**/auth/signup');
-  await signUp(page, generateEmail());
-  await submitVaultSetup(page);
-  await pressButton(page, 'Not now');
+  await signUpAndCreateDeck(page, SECRETS.deckName);
   return (await (await response).json()).account;
 }
 
 /** Returns the JPEG that the app made from `photo`. */
-async function createDeckWithPhoto(page, photo) {
-  await pressButton(page, 'Create a deck');
-  await fillFields(page, { Name: SECRETS.deckName });
-  await pressButton(page, 'Create deck');
+async function addCardWithPhoto(page, photo) {
   await pressButton(page, 'Add card');
   await fillFields(page, { Front: SECRETS.front, Back: SECRETS.back, Notes: SECRETS.notes });
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Gallery');
-  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo });
-  const dataUri = await findButton(page, 'Enlarge image').locator('img').getAttribute('src');
+  const file = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo };
+  const dataUri = await chooseImage(page, file);
   await pressButton(page, 'Save');
   return Buffer.from(dataUri.split(',')[1], 'base64');
 }
@@ -90,12 +82,12 @@ async function studyAndLock(page) {
   await expect(findText(page, 'Your cards are locked')).toBeVisible();
 }
 
-test('a whole journey contacts only the API and leaves no plaintext anywhere', async ({ page }) => {
+test('the app contacts only the API and stores or sends no plaintext', async ({ page }) => {
   const traffic = await recordTraffic(page);
-  const account = await createAccount(page);
+  const account = await createAccountWithDeck(page);
   const photo = addGpsTag(await createNoiseJpeg(page), SECRETS.gpsTag);
 
-  const cardImage = await createDeckWithPhoto(page, photo);
+  const cardImage = await addCardWithPhoto(page, photo);
   const exportFile = await exportShownDeck(page);
   await studyAndLock(page);
   await expect

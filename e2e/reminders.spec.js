@@ -2,7 +2,7 @@ import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
 import { openNewAccount, openTab, pressButton, rateShownCard } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { createCardDueAt } from '../test-support/reminders';
+import { createCardDueAt } from '../test-support/builders';
 
 const NOON = startOfTomorrow().setHours(12);
 const DELIVERY_TIME = NOON + 60_000;

@@ -8,6 +8,7 @@ import {
   unlockApp,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { AUTO_LOCK_MS } from '../src/lib/vault/locking';
 import { createTestCard } from '../test-support/builders';
 
 function openAccountWithCard(page) {
@@ -77,7 +78,7 @@ test('deep links open Unlock while the vault is locked', async ({ page }) => {
   }
 });
 
-test('unsaved card text is back after an automatic lock', async ({ page }) => {
+test('unsaved card text is restored after an automatic lock', async ({ page }) => {
   const startTime = Date.now();
   await page.clock.setFixedTime(startTime);
   await openAccountWithCard(page);
@@ -86,7 +87,7 @@ test('unsaved card text is back after an automatic lock', async ({ page }) => {
   await fillFields(page, { Front: 'Capital of Chile', Back: 'Santiago' });
 
   await setVisibility(page, 'hidden');
-  await page.clock.setFixedTime(startTime + 5 * 60_000);
+  await page.clock.setFixedTime(startTime + AUTO_LOCK_MS);
   await setVisibility(page, 'visible');
   await unlockApp(page);
 

@@ -13,7 +13,7 @@ import { expect, test } from './support/fixtures';
 import { updateCard } from '../src/lib/cards/cards';
 import { getDeck, updateDeck } from '../src/lib/cards/decks';
 import { syncRows } from '../src/lib/sync/syncRows';
-import { createTestCard, createTestDeck } from '../test-support/builders';
+import { createTestCard, createTestDeck, TEST_IMAGE } from '../test-support/builders';
 import {
   ACCOUNT_PASSWORD,
   createUnlockedDevice,
@@ -102,7 +102,7 @@ test('a live update does not change the card being studied', async ({ page }) =>
   // The page requests the new image only after it has stored the pulled edit.
   const imageRequest = page.waitForRequest('**/images/*');
 
-  await updateCard(store, card, { front: 'Peru', back: 'Cusco', image: { base64: btoa('JPEG') } });
+  await updateCard(store, card, { front: 'Peru', back: 'Cusco', image: TEST_IMAGE });
   await syncRows(device);
   await imageRequest;
   await pressButton(page, 'Show answer');

@@ -1,19 +1,19 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 
-import { fillFields, findButton, findText, openNewAccount, pressButton } from './support/actions';
+import {
+  chooseFile,
+  chooseImage,
+  fillFields,
+  findButton,
+  findText,
+  getShownImageSource,
+  openNewAccount,
+  pressButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { createTestDeck } from '../test-support/builders';
+import { FILE_PASSWORD } from '../test-support/node/transfer';
 import vectors from '../test-support/vectors/crypto.json';
-
-const PHOTO_PATH = path.join(__dirname, '..', 'assets', 'icon.png');
-const FILE_PASSWORD = 'pass-1234';
-
-async function chooseFile(page, buttonName, file) {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await chooser).setFiles(file);
-}
 
 async function openImportFile(page, name, content) {
   await pressButton(page, 'Add');
@@ -27,16 +27,11 @@ async function submitFilePassword(page, password) {
   await pressButton(page, 'Open file');
 }
 
-function getShownImageSource(page) {
-  return findButton(page, 'Enlarge image').locator('img').getAttribute('src');
-}
-
 /** Returns the source of the image. */
 async function addCardWithImage(page, front) {
   await pressButton(page, 'Add card');
   await fillFields(page, { Front: front, Back: 'A keyhole' });
-  await chooseFile(page, 'Gallery', PHOTO_PATH);
-  const imageSource = await getShownImageSource(page);
+  const imageSource = await chooseImage(page);
   await pressButton(page, 'Save');
   return imageSource;
 }

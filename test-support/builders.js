@@ -1,8 +1,18 @@
 import { createCard, listCards } from '../src/lib/cards/cards';
 import { createDeck } from '../src/lib/cards/decks';
+import { updateSettings } from '../src/lib/cards/settings';
 import { rateCard } from '../src/lib/scheduling/ratings';
 import { getStudyDayStart } from '../src/lib/scheduling/studyDay';
 import { getStudyCard } from '../src/lib/scheduling/studyQueue';
+
+/** Returns an image that has a JPEG's signature. It is not decodable. */
+export function buildImage(byteCount) {
+  const bytes = Buffer.alloc(byteCount, 'pixels');
+  bytes.set([0xff, 0xd8, 0xff]);
+  return { base64: bytes.toString('base64') };
+}
+
+export const TEST_IMAGE = buildImage(64);
 
 export function buildCards(count) {
   return Array.from({ length: count }, (_, index) => ({
@@ -55,6 +65,16 @@ export function createDueDeck(store, { cardCount, ...fields }) {
     schedule: buildReviewSchedule(store.clock.now() - cardCount + index),
   }));
   return createDeck(store, { name: 'Capitals', ...fields }, cards);
+}
+
+/** Returns the id of a review card, in a deck of its own, that falls due at the time `due`. */
+export async function createCardDueAt(store, due) {
+  const card = await createTestCard(store, { schedule: buildReviewSchedule(due) });
+  return card.id;
+}
+
+export function enableReminders(store) {
+  return updateSettings(store, { reminderEnabled: true });
 }
 
 /** Makes a card unreadable, by storing the ciphertext of its back as its front. */

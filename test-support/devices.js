@@ -57,10 +57,16 @@ export function generateEmail() {
   return `learner-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** Returns an unlocked device with a new account and vault. */
-export async function createUnlockedDevice(serviceOverrides) {
+/** Returns a device with a new account that has no vault yet. */
+export async function createSignedUpDevice(serviceOverrides) {
   const device = await createTestDevice(serviceOverrides);
   await signUp(device, { email: generateEmail(), password: ACCOUNT_PASSWORD });
+  return device;
+}
+
+/** Returns an unlocked device with a new account and vault. */
+export async function createUnlockedDevice(serviceOverrides) {
+  const device = await createSignedUpDevice(serviceOverrides);
   await createVault(device, ENCRYPTION_PASSWORD);
   return device;
 }
@@ -68,16 +74,24 @@ export async function createUnlockedDevice(serviceOverrides) {
 /** Returns an unlocked device of the same account as `otherDevice`. It has not synced yet. */
 export async function createLinkedDevice(otherDevice, serviceOverrides) {
   const device = await createTestDevice(serviceOverrides);
-  await signIn(device, { email: getAccount(otherDevice).email, password: ACCOUNT_PASSWORD });
+  await signIn(device, getAccountLogin(otherDevice));
   await downloadVault(device);
   await unlockWithPassword(device, ENCRYPTION_PASSWORD);
   return device;
 }
 
-/** Returns a card store at TEST_TIME with a random key, for tests that need no server. */
+/** Returns a device with a random master key and no account, for tests that need no server. */
+export async function createLocalDevice(serviceOverrides) {
+  const device = await createTestDevice(serviceOverrides);
+  const store = createCardStore(device, device.crypto.getRandomBytes(KEY_BYTES));
+  device.session.setState({ store });
+  return device;
+}
+
+/** Returns the card store of a local device whose clock is at TEST_TIME. */
 export async function createTestStore(serviceOverrides) {
-  const device = await createTestDevice({ clock: createFakeClock(TEST_TIME), ...serviceOverrides });
-  return createCardStore(device, device.crypto.getRandomBytes(KEY_BYTES));
+  const clock = createFakeClock(TEST_TIME);
+  return getStore(await createLocalDevice({ clock, ...serviceOverrides }));
 }
 
 export function getStore(device) {
@@ -86,4 +100,8 @@ export function getStore(device) {
 
 export function getAccount(device) {
   return device.session.getState().account;
+}
+
+export function getAccountLogin(device) {
+  return { email: getAccount(device).email, password: ACCOUNT_PASSWORD };
 }

@@ -2,11 +2,12 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
 import { createUnlockedDevice, ENCRYPTION_PASSWORD, getStore } from './devices';
 import { AppProviders } from '../src/components/shell/AppProviders';
+import { AUTO_LOCK_MS } from '../src/lib/vault/locking';
 
 const ROUTE_DIRECTORY = path.join(__dirname, '..', 'src', 'app');
 
@@ -86,4 +87,10 @@ export async function pressButtonTwice(name) {
   const button = await screen.findByRole('button', { name, disabled: false });
   fireEvent.press(button);
   fireEvent.press(button);
+}
+
+export function triggerAutoLock({ appState, clock }) {
+  act(() => appState.setForeground(false));
+  clock.advanceTime(AUTO_LOCK_MS);
+  act(() => appState.setForeground(true));
 }

@@ -1,5 +1,12 @@
+import { ENCRYPTION_PASSWORD } from './devices';
 import { getSessionStatus } from '../src/lib/account/sessionState';
 import { verifyEncryptionPassword, WrongPasswordError } from '../src/lib/vault/encryptionPassword';
+
+export const NEW_ENCRYPTION_PASSWORD = 'the new encryption password';
+export const PASSWORD_CHANGE = {
+  currentPassword: ENCRYPTION_PASSWORD,
+  newPassword: NEW_ENCRYPTION_PASSWORD,
+};
 
 export function getStatus(device) {
   return getSessionStatus(device.session.getState());

@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-const SERVER_DIRECTORY = path.join(__dirname, '..', 'server');
+import { waitUntil } from './polling';
+
+export const SERVER_DIRECTORY = path.join(__dirname, '..', 'server');
 
 /** Starts the real API on a temporary database and a free loopback port. */
 export async function startTestServer() {
@@ -49,8 +51,13 @@ export function restoreServerAccount(accountId) {
   return callControlRoute('POST', `/accounts/${accountId}/restore`);
 }
 
-/** Returns undefined until the mail has been sent, which happens after the response. */
-export async function findResetCode(email) {
+async function findResetCode(email) {
   const messages = await callControlRoute('GET', `/mail?recipient=${encodeURIComponent(email)}`);
   return messages.at(-1)?.body.match(/\d{6}/)[0];
+}
+
+/** The server sends the mail after its response. */
+export async function waitForResetCode(email) {
+  await waitUntil(() => findResetCode(email));
+  return findResetCode(email);
 }

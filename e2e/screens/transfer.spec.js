@@ -5,10 +5,10 @@ import { test } from './support/fixtures';
 import { findHeading, findSheet, scrollTo } from './support/locators';
 import { createMountainDeck, createUnusualDeck, drawMountain } from './support/sampleCards';
 import { MAX_IMAGE_BYTES } from '../../src/lib/cards/schemas';
-import { createTestCard } from '../../test-support/builders';
+import { buildImage, createTestCard } from '../../test-support/builders';
 import { ENCRYPTION_PASSWORD } from '../../test-support/devices';
-import { buildJpegBase64 } from '../../test-support/node/transfer';
 import {
+  chooseFile,
   fillFields,
   findButton,
   findText,
@@ -19,14 +19,6 @@ import {
 
 const OVERSIZED_FILE_BYTES = 101 * 1024 * 1024;
 const CSV_TEXT = 'Front,Back,Notes\nlöyly,steam,From water on the stones\nkiuas,stove,\nvihta,,\n';
-
-async function chooseFile(page, file) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose a file'),
-  ]);
-  await fileChooser.setFiles(file);
-}
 
 async function submitExport(page) {
   await fillFields(page, { 'Encryption password': ENCRYPTION_PASSWORD });
@@ -61,7 +53,7 @@ test('Export and Import of an encrypted file', async ({ page, captureState }, te
 
   await pressButton(page, 'Done');
   await pressButton(page, 'Import file');
-  await chooseFile(page, filePath);
+  await chooseFile(page, 'Choose a file', filePath);
   await fillFields(page, { 'File password': 'wrong password' });
   await pressButton(page, 'Open file');
   await captureState('import-wrong-password', findText(page, 'Wrong password or damaged file'));
@@ -78,7 +70,7 @@ test('Export and Import of an encrypted file', async ({ page, captureState }, te
 test('Export of an oversized collection', async ({ page, captureState }) => {
   await openNewAccount(page, async (store) => {
     const card = await createTestCard(store, {
-      image: { base64: buildJpegBase64(MAX_IMAGE_BYTES) },
+      image: buildImage(MAX_IMAGE_BYTES),
     });
     // The file repeats an image for each card that shows it.
     for (let index = 0; index < 30; index += 1) {
@@ -106,10 +98,10 @@ test('Import of an oversized file and a text file', async ({ page, captureState 
   const filePath = testInfo.outputPath('oversized.json');
   await writeFile(filePath, '{');
   await truncate(filePath, OVERSIZED_FILE_BYTES);
-  await chooseFile(page, filePath);
+  await chooseFile(page, 'Choose a file', filePath);
   await captureState('import-too-large', findText(page, 'This file is too large'));
 
-  await chooseFile(page, {
+  await chooseFile(page, 'Choose a file', {
     name: 'Sauna words.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(CSV_TEXT),

@@ -1,4 +1,6 @@
 /** Steps that a learner performs. Screens beneath the current one stay in the page, hidden. */
+import path from 'node:path';
+
 import { expect } from '@playwright/test';
 
 import { uploadImages } from '../../src/lib/sync/imageTransfer';
@@ -7,9 +9,12 @@ import {
   ACCOUNT_PASSWORD,
   createUnlockedDevice,
   ENCRYPTION_PASSWORD,
+  generateEmail,
   getAccount,
   getStore,
 } from '../../test-support/devices';
+
+const PHOTO_PATH = path.join(__dirname, '..', '..', 'assets', 'icon.png');
 
 /** A string `name` must match exactly. */
 export function findButton(page, name) {
@@ -38,6 +43,25 @@ export async function fillFields(page, valuesByLabel) {
   }
 }
 
+export async function chooseFile(page, buttonName, file) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(file);
+}
+
+export function getShownImageSource(page) {
+  return findButton(page, 'Enlarge image').locator('img').getAttribute('src');
+}
+
+/** Attaches `file` in the card editor. Returns the data URI of the JPEG that the app made from it. */
+export async function chooseImage(page, file = PHOTO_PATH) {
+  await chooseFile(page, 'Gallery', file);
+  await expect(findButton(page, 'Remove image')).toBeVisible();
+  return getShownImageSource(page);
+}
+
 export async function signUp(page, email) {
   await page.goto('/');
   await pressButton(page, 'Create account');
@@ -54,10 +78,20 @@ export async function submitVaultSetup(page) {
   await pressButton(page, 'Set encryption password');
 }
 
-export async function signIn(page, email, password = ACCOUNT_PASSWORD) {
+/** Creates an account, its vault and an empty deck through the screens, and ends on that deck. */
+export async function signUpAndCreateDeck(page, deckName) {
+  await signUp(page, generateEmail());
+  await submitVaultSetup(page);
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Create a deck');
+  await fillFields(page, { Name: deckName });
+  await pressButton(page, 'Create deck');
+}
+
+export async function signIn(page, email) {
   await page.goto('/');
   await pressButton(page, 'Sign in');
-  await fillFields(page, { Email: email, Password: password });
+  await fillFields(page, { Email: email, Password: ACCOUNT_PASSWORD });
   await pressButton(page, 'Sign in');
 }
 

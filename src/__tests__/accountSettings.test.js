@@ -12,9 +12,7 @@ import {
   renderApp,
   renderUnlockedApp,
 } from '../../test-support/screens';
-import { checkPassword } from '../../test-support/session';
-
-const NEW_PASSWORD = 'the new encryption password';
+import { checkPassword, NEW_ENCRYPTION_PASSWORD } from '../../test-support/session';
 
 async function renderSettings() {
   const device = await renderUnlockedApp();
@@ -26,8 +24,8 @@ async function submitPasswordChange(currentPassword) {
   await pressButton(/Change encryption password/);
   await fillFields({
     'Current password': currentPassword,
-    'New password': NEW_PASSWORD,
-    'Repeat it': NEW_PASSWORD,
+    'New password': NEW_ENCRYPTION_PASSWORD,
+    'Repeat it': NEW_ENCRYPTION_PASSWORD,
   });
   await pressButton('Change password');
 }
@@ -68,7 +66,7 @@ test('a password change applies and returns to Settings', async () => {
   await submitPasswordChange(ENCRYPTION_PASSWORD);
 
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
-  expect(await checkPassword(device, NEW_PASSWORD)).toBe(true);
+  expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(true);
 });
 
 test('a password change with a wrong current password keeps the form', async () => {
@@ -77,7 +75,7 @@ test('a password change with a wrong current password keeps the form', async () 
   await submitPasswordChange('a wrong password');
 
   expect(await screen.findByText('Wrong password')).toBeOnTheScreen();
-  expect(screen.getByLabelText('New password')).toHaveDisplayValue(NEW_PASSWORD);
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue(NEW_ENCRYPTION_PASSWORD);
 });
 
 test('deletion requires the word DELETE', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   ACCOUNT_PASSWORD,
@@ -8,7 +8,8 @@ import {
   getAccount,
 } from '../../test-support/devices';
 import { fillFields, pressButton, renderApp } from '../../test-support/screens';
-import { findResetCode } from '../../test-support/testServer';
+import { respondWithStatus } from '../../test-support/sync/network';
+import { waitForResetCode } from '../../test-support/testServer';
 
 async function renderNewInstallation(location, serviceOverrides) {
   const device = await createTestDevice(serviceOverrides);
@@ -35,7 +36,7 @@ test('sign-up names each invalid field', async () => {
   expect(await screen.findByText('Use at least 8 characters')).toBeOnTheScreen();
 });
 
-test('sign-up says that an address is taken', async () => {
+test('sign-up reports an address that is already registered', async () => {
   const email = await createAccountEmail();
   await renderNewInstallation('/sign-up');
   await fillFields({ Email: email, Password: ACCOUNT_PASSWORD });
@@ -54,7 +55,7 @@ test('sign-in to an account with a vault leads to Unlock', async () => {
   expect(await screen.findByText('Your cards are locked')).toBeOnTheScreen();
 });
 
-test('sign-in explains a refusal', async () => {
+test('sign-in reports wrong credentials', async () => {
   await renderNewInstallation('/sign-in');
 
   await submitSignIn(generateEmail());
@@ -62,10 +63,8 @@ test('sign-in explains a refusal', async () => {
   expect(await screen.findByText('Wrong email or password')).toBeOnTheScreen();
 });
 
-test('sign-in explains throttling', async () => {
-  await renderNewInstallation('/sign-in', {
-    fetch: async () => new Response('{}', { status: 429 }),
-  });
+test('sign-in reports a rate limit', async () => {
+  await renderNewInstallation('/sign-in', { fetch: respondWithStatus(429) });
 
   await submitSignIn(generateEmail());
 
@@ -88,8 +87,7 @@ test('a reset refuses a wrong code', async () => {
   await renderNewInstallation('/reset');
   await fillFields({ Email: email });
   await pressButton('Send code');
-  await waitFor(async () => expect(await findResetCode(email)).toBeDefined());
-  const wrongCode = (await findResetCode(email)) === '000000' ? '000001' : '000000';
+  const wrongCode = (await waitForResetCode(email)) === '000000' ? '000001' : '000000';
   await fillFields({ '6-digit code': wrongCode, 'New password': 'the new account password' });
 
   await pressButton('Reset password');

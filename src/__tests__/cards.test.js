@@ -5,6 +5,7 @@ import {
   createTestCard,
   createTestDeck,
   failWrites,
+  TEST_IMAGE,
 } from '../../test-support/builders';
 import {
   fillFields,
@@ -15,7 +16,6 @@ import {
 } from '../../test-support/screens';
 
 const CARD_INPUT = { Front: 'Capital of Peru', Back: 'Lima' };
-const IMAGE = { base64: '/9j/' };
 
 async function openNewCard() {
   const device = await renderUnlockedApp((store) => createTestDeck(store));
@@ -72,7 +72,7 @@ test('Save and add another empties the form for a second card', async () => {
   expect(await screen.findByLabelText('Cards: 2')).toBeOnTheScreen();
 });
 
-test('a failed save keeps the input for another try', async () => {
+test('a failed save keeps the input for a retry', async () => {
   const restoreWrites = await failWrites(await openNewCard());
   await fillFields(CARD_INPUT);
   await pressButton('Save');
@@ -136,7 +136,7 @@ test('an unreadable card can be deleted', async () => {
 
 test('an image from the gallery is saved with the card', async () => {
   const device = await openNewCard();
-  device.imagePicker.result = { status: 'picked', ...IMAGE };
+  device.imagePicker.result = { status: 'picked', ...TEST_IMAGE };
   await fillFields(CARD_INPUT);
 
   await pressButton('Gallery');
@@ -147,7 +147,7 @@ test('an image from the gallery is saved with the card', async () => {
 });
 
 test('Remove image offers the camera and the gallery again', async () => {
-  await openStoredCard({ image: IMAGE });
+  await openStoredCard({ image: TEST_IMAGE });
   await screen.findByLabelText('Enlarge image');
 
   await pressButton('Remove image');

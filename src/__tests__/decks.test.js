@@ -121,7 +121,7 @@ test('Delete removes the deck after a confirmation that counts its cards', async
   expect(await findHeading('No decks yet')).toBeOnTheScreen();
 });
 
-test('a deck that is deleted while open says so', async () => {
+test('a deck that is deleted while open shows an empty state', async () => {
   const device = await openDeck();
   const [deck] = await listDecks(getStore(device));
 

@@ -9,10 +9,9 @@ import {
   pressButtonTwice,
   pressControl,
   renderUnlockedApp,
+  triggerAutoLock,
   unlockApp,
 } from '../../test-support/screens';
-
-const AUTO_LOCK_MS = 5 * 60_000;
 
 let device;
 
@@ -78,7 +77,7 @@ test('discarding the draft returns to its topic', async () => {
   expect(await screen.findByLabelText('Topic')).toHaveDisplayValue('Baroque painters');
 });
 
-test('a failed save keeps the draft for another try', async () => {
+test('a failed save keeps the draft for a retry', async () => {
   const restoreWrites = await failWrites(device);
   await pressButton('Add to deck (5)');
   await pressButton('Create deck');
@@ -94,9 +93,7 @@ test('the draft and its selection are kept across a lock', async () => {
   await pressControl('checkbox', /Night Watch/);
   await screen.findByText('4 of 5 selected');
 
-  device.appState.setForeground(false);
-  device.clock.advanceTime(AUTO_LOCK_MS);
-  device.appState.setForeground(true);
+  triggerAutoLock(device);
   await unlockApp();
 
   expect(await screen.findByText('4 of 5 selected')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import {
   pressControl,
   renderApp,
   renderUnlockedApp,
+  triggerAutoLock,
   unlockApp,
 } from '../../test-support/screens';
 import { enterWrongPasswords } from '../../test-support/session';
@@ -19,12 +20,6 @@ async function createBiometricDevice() {
   const device = await createUnlockedDevice();
   await enableBiometrics(device);
   return device;
-}
-
-function triggerAutoLock({ appState, clock }) {
-  act(() => appState.setForeground(false));
-  clock.advanceTime(5 * 60_000);
-  act(() => appState.setForeground(true));
 }
 
 test('a wrong password is explained', async () => {
@@ -105,7 +100,7 @@ test('the first frame after 5 minutes in the background is Unlock', async () => 
   expect(screen.queryByText('Capitals', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
-test('unsaved card text is back after an automatic lock', async () => {
+test('unsaved card text is restored after an automatic lock', async () => {
   const device = await renderUnlockedApp((store) => createTestDeck(store));
   await pressButton(/^Capitals/);
   await pressButton('Add card');

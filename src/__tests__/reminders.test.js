@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createCardDueAt, enableReminders } from '../../test-support/builders';
 import { createLinkedDevice, createUnlockedDevice, getStore } from '../../test-support/devices';
-import { createCardDueAt, enableReminders } from '../../test-support/reminders';
 import {
   pressButton,
   pressControl,

@@ -7,6 +7,7 @@ import {
   createTestDeck,
   failWrites,
   rateCardById,
+  TEST_IMAGE,
 } from '../../test-support/builders';
 import {
   fillFields,
@@ -35,9 +36,7 @@ async function studyCapitalsDeck(addData) {
 }
 
 test('Show answer reveals the back, the notes, the image and the intervals', async () => {
-  await studyAllDecks((store) =>
-    createTestCard(store, { notes: 'Since 1535', image: { base64: '/9j/' } }),
-  );
+  await studyAllDecks((store) => createTestCard(store, { notes: 'Since 1535', image: TEST_IMAGE }));
   await screen.findByText('Capital of Peru');
   expect(screen.queryByText('Lima')).toBeNull();
 

@@ -1,6 +1,6 @@
 import { truncate } from 'node:fs/promises';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildExportText,
@@ -11,6 +11,7 @@ import {
 import {
   fillFields,
   pressButton,
+  pressButtonTwice,
   pressControl,
   renderUnlockedApp,
 } from '../../test-support/screens';
@@ -76,10 +77,8 @@ test('turning the switch off keeps the current settings', async () => {
 
 test('a double tap imports once', async () => {
   const device = await openExportFile(FILE_PASSWORD);
-  const button = await screen.findByRole('button', { name: 'Import 1 card' });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
+  await pressButtonTwice('Import 1 card');
 
   await screen.findByText('1 card imported');
   expect(await listAllCards(device)).toHaveLength(1);

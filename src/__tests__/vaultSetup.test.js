@@ -1,20 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  ACCOUNT_PASSWORD,
+  createSignedUpDevice,
   createTestDevice,
   createUnlockedDevice,
   ENCRYPTION_PASSWORD,
-  generateEmail,
-  getAccount,
+  getAccountLogin,
 } from '../../test-support/devices';
 import { fillFields, pressButton, pressControl, renderApp } from '../../test-support/screens';
-import { signIn, signUp } from '../lib/account/authentication';
+import { signIn } from '../lib/account/authentication';
 import { getBiometricStatus } from '../lib/vault/biometricUnlock';
 
 async function renderVaultSetup() {
-  const device = await createTestDevice();
-  await signUp(device, { email: generateEmail(), password: ACCOUNT_PASSWORD });
+  const device = await createSignedUpDevice();
   renderApp(device);
   return device;
 }
@@ -29,9 +27,9 @@ async function submitVaultSetup() {
 }
 
 async function renderFailedVaultDownload() {
-  const { email } = getAccount(await createUnlockedDevice());
+  const login = getAccountLogin(await createUnlockedDevice());
   const device = await createTestDevice();
-  await signIn(device, { email, password: ACCOUNT_PASSWORD });
+  await signIn(device, login);
   device.connectivity.setOnline(false);
   renderApp(device);
   await screen.findByText("Can't connect");

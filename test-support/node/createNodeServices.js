@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import { WebSocket } from 'ws';
-
 import { openNodeConnection } from './connection';
 import { nodeCrypto } from './crypto';
 import { createNodeDocumentPicker } from './documentPicker';
@@ -15,11 +13,12 @@ import {
 } from './fakes';
 import { createNodeFileStore } from './fileStore';
 import { createNodeSharing } from './sharing';
+import { openNodeWebSocket } from './webSocket';
 import { createFakeServices } from '../../dev/createFakeServices';
 
 /**
  * The services of one device under Node, with real SQLite, libsodium and HTTP. Its files are in
- * `directory`. The clock stands still until it is set or advanced.
+ * `directory`. The clock changes only when it is set or advanced.
  */
 export function createNodeServices({ apiUrl, directory }) {
   const connectivity = createFakeConnectivity();
@@ -38,8 +37,7 @@ export function createNodeServices({ apiUrl, directory }) {
     fileStore: createNodeFileStore(directory),
     imagePicker: createFakeImagePicker(),
     openConnection: async () => openNodeConnection(path.join(directory, 'hushcards.db')),
-    // Unlike a phone's WebSocket, `ws` throws an error event that has no listener.
-    openWebSocket: (url) => new WebSocket(url).on('error', () => {}),
+    openWebSocket: openNodeWebSocket,
     preferences: createFakePreferences(),
     sharing: createNodeSharing(directory),
   };

@@ -4,9 +4,7 @@ import path from 'node:path';
 
 import { listSearchableCards } from '../../src/lib/cards/cards';
 import { listDecks } from '../../src/lib/cards/decks';
-import { createCardStore } from '../../src/lib/cards/store';
 import { encodeUtf8 } from '../../src/lib/crypto/encoding';
-import { KEY_BYTES } from '../../src/lib/crypto/keyDerivation';
 import { writeEnvelope } from '../../src/lib/transfer/envelope';
 import { exportFile } from '../../src/lib/transfer/exportFile';
 import { importPayload } from '../../src/lib/transfer/importCards';
@@ -14,24 +12,9 @@ import { previewImport } from '../../src/lib/transfer/importPreview';
 import { encryptPayload } from '../../src/lib/transfer/payload';
 import { pickImportFile } from '../../src/lib/transfer/pickedFile';
 import { createTask } from '../../src/lib/transfer/task';
-import { createTestDevice, getStore } from '../devices';
+import { getStore } from '../devices';
 
 export const FILE_PASSWORD = 'pass-1234';
-
-/** Returns an unlocked device without an account, for tests that need no server. */
-export async function createLocalDevice() {
-  const device = await createTestDevice();
-  const store = createCardStore(device, device.crypto.getRandomBytes(KEY_BYTES));
-  device.session.setState({ store });
-  return device;
-}
-
-/** Returns base64 that has a JPEG's signature. It is not a decodable picture. */
-export function buildJpegBase64(byteCount = 64) {
-  const bytes = Buffer.alloc(byteCount, 'pixels');
-  bytes.set([0xff, 0xd8, 0xff]);
-  return bytes.toString('base64');
-}
 
 /** Exports all data, unless `options` differ. Returns the file's text. */
 export async function exportToText(device, options, task) {

@@ -14,14 +14,11 @@ import {
   getAccount,
   getStore,
   restartDevice,
+  TEST_TIME,
 } from '../devices';
 import { nodeCrypto } from '../node/crypto';
 import { createFakeClock } from '../node/fakes';
 import { purgeServerAccount } from '../testServer';
-
-export const TEST_IMAGE = { base64: Buffer.from('image bytes').toString('base64') };
-
-const START_TIME = new Date(2027, 0, 12, 9).getTime();
 
 // Sync does not depend on the key derivation, which would take most of each test's time.
 const fastCrypto = {
@@ -32,7 +29,7 @@ const fastCrypto = {
 
 async function createNetworkedDevice(createDevice) {
   const network = createTestNetwork();
-  const services = { ...network.services, crypto: fastCrypto, clock: createFakeClock(START_TIME) };
+  const services = { ...network.services, crypto: fastCrypto, clock: createFakeClock(TEST_TIME) };
   return Object.assign(await createDevice(services), { network });
 }
 

@@ -1,15 +1,9 @@
 /** Runs the sync engine with its triggers. Its timers fire only when a test advances them. */
-import { setTimeout } from 'node:timers/promises';
 
 import { getSyncPhase, getSyncSummary } from '../../src/lib/sync/syncSummary';
 import { startSyncTriggers } from '../../src/lib/sync/syncTriggers';
 import { startAutoLock } from '../../src/lib/vault/locking';
-
-export const WRITE_DEBOUNCE_MS = 2000;
-export const FIRST_RETRY_DELAY_MS = 2000;
-
-const POLL_INTERVAL_MS = 5;
-const WAIT_TIMEOUT_MS = 30_000;
+import { waitUntil } from '../polling';
 
 let cleanups = [];
 
@@ -22,14 +16,6 @@ afterEach(() => {
   cleanups = [];
   jest.useRealTimers();
 });
-
-export async function waitUntil(predicate) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await predicate())) {
-    if (Date.now() > deadline) throw new Error(`Timed out waiting for ${predicate}`);
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-}
 
 export function getEngineStatus(device) {
   return device.syncEngine.status.getState();

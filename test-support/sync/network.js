@@ -1,4 +1,4 @@
-import { WebSocket } from 'ws';
+import { openNodeWebSocket } from '../node/webSocket';
 
 export const PUSH = 'POST /sync/push';
 export const PULL = 'GET /sync/pull';
@@ -24,10 +24,8 @@ export function createTestNetwork() {
   }
 
   function openWebSocket(url) {
-    const socket = new WebSocket(url);
+    const socket = openNodeWebSocket(url);
     socket.on('message', (data) => network.cursors.push(JSON.parse(data).cursor));
-    // Unlike a phone's WebSocket, `ws` throws an error event that has no listener.
-    socket.on('error', () => {});
     network.sockets.push(socket);
     return socket;
   }

@@ -2,13 +2,9 @@
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createTestDevice, getStore } from '../../../test-support/devices';
+import { createLocalDevice, createTestDevice, getStore } from '../../../test-support/devices';
 import { createNodeServices } from '../../../test-support/node/createNodeServices';
-import {
-  createLocalDevice,
-  importExportText,
-  listAllCards,
-} from '../../../test-support/node/transfer';
+import { importExportText, listAllCards } from '../../../test-support/node/transfer';
 import { getSettings } from '../../db/settings';
 import { summarizeQueue } from '../../db/syncQueue';
 import { listDecks } from '../cards/decks';

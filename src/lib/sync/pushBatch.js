@@ -1,7 +1,7 @@
 import { listPendingRows } from '../../db/syncQueue';
 import { CARDS, DECKS, REVIEW_LOGS, SETTINGS } from '../../db/tables';
 
-const MAX_BATCH_ROW_COUNT = 1000;
+export const MAX_BATCH_ROW_COUNT = 1000;
 // Far below the server's 8 MB, so that a batch also fits in the timeout on a slow connection.
 const MAX_BATCH_BYTES = 900_000;
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-const MIN_RETRY_DELAY_MS = 2000;
+export const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 export const IDLE_TASK_STATUS = { isRunning: false, failureCount: 0, error: null };

@@ -6,7 +6,7 @@ import { recoverDecksIfUnlocked } from './deckRecovery';
 import { connectLiveUpdates } from './liveUpdates';
 import { canSync } from '../account/sessionState';
 
-const WRITE_DEBOUNCE_MS = 2000;
+export const WRITE_DEBOUNCE_MS = 2000;
 
 /** Holds a WebSocket while the engine is started, the device online and the app in the foreground. */
 function startLiveUpdates(runtime) {

@@ -3,7 +3,7 @@ import { logError } from '../logging';
 import { verifyEncryptionPassword } from './encryptionPassword';
 import { discardUnsavedInput, persistUnsavedInput } from './unsavedInput';
 
-const AUTO_LOCK_MS = 5 * 60_000;
+export const AUTO_LOCK_MS = 5 * 60_000;
 
 export async function unlockWithPassword(runtime, password) {
   const masterKey = await verifyEncryptionPassword(runtime, password);

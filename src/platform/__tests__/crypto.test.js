@@ -6,7 +6,7 @@ import { nodeCrypto } from '../../../test-support/node/crypto';
 import vectors from '../../../test-support/vectors/crypto.json';
 import { createCipher, DecryptionError } from '../../lib/crypto/cipher';
 import { decodeBase64, encodeBase64, encodeUtf8 } from '../../lib/crypto/encoding';
-import { deriveCredentials, deriveKey } from '../../lib/crypto/keyDerivation';
+import { deriveCredentials, deriveKey, KEY_BYTES } from '../../lib/crypto/keyDerivation';
 import { buildVault, unwrapMasterKey } from '../../lib/vault/vaultFormat';
 import { crypto } from '../crypto';
 
@@ -58,8 +58,8 @@ test('unwraps the master key of the vault vector', async () => {
   expect(encodeBase64(crypto, masterKey)).toBe(vectors.masterKey);
 });
 
-test('builds a vault that the reference libsodium opens', async () => {
-  const masterKey = crypto.getRandomBytes(32);
+test('builds a vault that the reference libsodium decrypts', async () => {
+  const masterKey = crypto.getRandomBytes(KEY_BYTES);
   const password = vectors.encryptionPassword;
 
   const vault = await buildVault(crypto, { masterKey, password, version: 1 });

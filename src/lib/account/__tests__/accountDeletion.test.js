@@ -1,7 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { createTestCard, rateCardById } from '../../../../test-support/builders';
+import {
+  createTestCard,
+  enableReminders,
+  rateCardById,
+  TEST_IMAGE,
+} from '../../../../test-support/builders';
 import {
   ACCOUNT_PASSWORD,
   createUnlockedDevice,
@@ -15,7 +20,6 @@ import {
   respondWithStatus,
 } from '../../../../test-support/sync/network';
 import { listServerRows } from '../../../../test-support/testServer';
-import { updateSettings } from '../../cards/settings';
 import { requestReminderPermission } from '../../reminders/reminders';
 import { syncRows } from '../../sync/syncRows';
 import { enableBiometrics } from '../../vault/biometricUnlock';
@@ -31,9 +35,9 @@ beforeEach(async () => {
   device = await createUnlockedDevice(network.services);
   account = getAccount(device);
   const store = getStore(device);
-  const card = await createTestCard(store, { image: { base64: btoa('JPEG bytes') } });
+  const card = await createTestCard(store, { image: TEST_IMAGE });
   await rateCardById(store, card.id, 'good');
-  await updateSettings(store, { reminderEnabled: true });
+  await enableReminders(store);
   await requestReminderPermission(device);
   await enableBiometrics(device);
   await syncRows(device);

@@ -1,5 +1,3 @@
-import { retry } from 'es-toolkit';
-
 import { createTestCard } from '../../../../test-support/builders';
 import {
   ACCOUNT_PASSWORD,
@@ -8,11 +6,12 @@ import {
   ENCRYPTION_PASSWORD,
   generateEmail,
   getAccount,
+  getAccountLogin,
   getStore,
   restartDevice,
 } from '../../../../test-support/devices';
 import { checkPassword, getStatus } from '../../../../test-support/session';
-import { findResetCode } from '../../../../test-support/testServer';
+import { waitForResetCode } from '../../../../test-support/testServer';
 import vectors from '../../../../test-support/vectors/crypto.json';
 import { getCard } from '../../cards/cards';
 import { enableBiometrics } from '../../vault/biometricUnlock';
@@ -36,8 +35,7 @@ afterEach(() => jest.restoreAllMocks());
 async function resetOnNewDevice({ email }) {
   const device = await createTestDevice();
   await device.api.requestReset({ email });
-  const readCode = async () => (await findResetCode(email)) ?? Promise.reject(new Error('No mail'));
-  const code = await retry(readCode, { delay: 20, retries: 1000 });
+  const code = await waitForResetCode(email);
   await resetAccountPassword(device, { email, code, password: NEW_PASSWORD });
   return device;
 }
@@ -90,7 +88,7 @@ test('a sign-in reaches the stored cards although the secure store keeps failing
   const card = await createTestCard(getStore(earlierDevice));
   const device = await restartWithFailingSecureStore(earlierDevice);
 
-  await signIn(device, { email: getAccount(device).email, password: ACCOUNT_PASSWORD });
+  await signIn(device, getAccountLogin(device));
   await unlockWithPassword(device, ENCRYPTION_PASSWORD);
 
   expect(await getCard(getStore(device), card.id)).toMatchObject({ front: card.front });

@@ -7,6 +7,7 @@ import {
   createTestDeck,
   listCardIds,
   rateCardById,
+  TEST_IMAGE,
 } from '../../../../test-support/builders';
 import { createTestStore, TEST_TIME } from '../../../../test-support/devices';
 import { getCardRow } from '../../../db/cards';
@@ -98,7 +99,7 @@ test('updateCard advances updatedAt after the clock was set back', async () => {
 });
 
 test('deleteCard leaves a tombstone without content', async () => {
-  const card = await createTestCard(store, { notes: 'Since 1535', image: { base64: '/9j/' } });
+  const card = await createTestCard(store, { notes: 'Since 1535', image: TEST_IMAGE });
 
   await deleteCard(store, card.id);
 

@@ -1,6 +1,4 @@
-import { Buffer } from 'node:buffer';
-
-import { createTestCard, createTestDeck } from '../../../../test-support/builders';
+import { buildImage, createTestCard, createTestDeck } from '../../../../test-support/builders';
 import { createTestStore } from '../../../../test-support/devices';
 import { DecryptionError } from '../../crypto/cipher';
 import { getCard, listCards, updateCard } from '../cards';
@@ -12,10 +10,6 @@ let store;
 beforeEach(async () => {
   store = await createTestStore();
 });
-
-function buildImage(byteCount) {
-  return { base64: Buffer.alloc(byteCount, 'JPEG').toString('base64') };
-}
 
 function replaceImage(card, image) {
   return updateCard(store, card, { front: card.front, back: card.back, image });

@@ -1,10 +1,14 @@
 /** @jest-environment-options {"timeZone": "Europe/Berlin"} */
 import { runInThisContext } from 'node:vm';
 
-import { createTestCard, rateCardById } from '../../../../test-support/builders';
+import {
+  createCardDueAt,
+  createTestCard,
+  enableReminders,
+  rateCardById,
+} from '../../../../test-support/builders';
 import { createUnlockedDevice, getStore, restartDevice } from '../../../../test-support/devices';
 import { createFakeClock } from '../../../../test-support/node/fakes';
-import { createCardDueAt, enableReminders } from '../../../../test-support/reminders';
 import { updateSettings } from '../../cards/settings';
 import { getStudyPlan } from '../../scheduling/studyPlan';
 import { refreshReminders, refreshRemindersInBackground } from '../reminders';

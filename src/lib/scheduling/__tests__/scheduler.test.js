@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { buildReviewSchedule } from '../../../../test-support/builders';
+import { TEST_TIME } from '../../../../test-support/devices';
 import vectors from '../../../../test-support/vectors/fsrs.json';
 import {
   createNewSchedule,
@@ -12,8 +13,6 @@ import {
 import { getStudyDayStart } from '../studyDay';
 import { formatInterval } from '../timeLabels';
 
-const NOW = new Date(2027, 0, 8, 12).getTime();
-
 function previewAtDueTime(schedule, targetRetention = 0.9) {
   return previewRatings(schedule, { now: schedule.due, targetRetention });
 }
@@ -22,7 +21,7 @@ function previewAtDueTime(schedule, targetRetention = 0.9) {
 function applyRatings(ratings, targetRetention) {
   const outcomes = [];
   for (const rating of ratings) {
-    const schedule = outcomes.at(-1)?.schedule ?? createNewSchedule(NOW);
+    const schedule = outcomes.at(-1)?.schedule ?? createNewSchedule(TEST_TIME);
     outcomes.push(previewAtDueTime(schedule, targetRetention)[rating]);
   }
   return outcomes;
@@ -39,9 +38,9 @@ test('the weights are the published defaults', () => {
 describe.each(vectors.reviewCases)(
   'stability $stability after $elapsedDays days at retention $targetRetention',
   ({ stability, difficulty, elapsedDays, targetRetention, expected }) => {
-    const lastReview = getStudyDayStart(NOW, -elapsedDays);
+    const lastReview = getStudyDayStart(TEST_TIME, -elapsedDays);
     const schedule = {
-      ...createNewSchedule(NOW),
+      ...createNewSchedule(TEST_TIME),
       state: 'review',
       stability,
       difficulty,
@@ -51,7 +50,7 @@ describe.each(vectors.reviewCases)(
     test.each(RATINGS)('%s matches the reference implementation', (rating) => {
       const { intervalDays, intervalMinutes, ...memoryState } = expected[rating];
 
-      const outcome = previewRatings(schedule, { now: NOW, targetRetention })[rating];
+      const outcome = previewRatings(schedule, { now: TEST_TIME, targetRetention })[rating];
 
       expect(outcome.schedule.stability).toBeCloseTo(memoryState.stability, 4);
       expect(outcome.schedule.difficulty).toBeCloseTo(memoryState.difficulty, 4);
@@ -61,14 +60,14 @@ describe.each(vectors.reviewCases)(
 );
 
 test('the initial stabilities are the first four weights', () => {
-  const outcomes = previewAtDueTime(createNewSchedule(NOW));
+  const outcomes = previewAtDueTime(createNewSchedule(TEST_TIME));
 
   const stabilities = RATINGS.map((rating) => outcomes[rating].schedule.stability);
   expect(stabilities).toEqual(vectors.weights.slice(0, 4));
 });
 
 test('a new card offers the learning steps, or days for Easy', () => {
-  const outcomes = previewAtDueTime(createNewSchedule(NOW));
+  const outcomes = previewAtDueTime(createNewSchedule(TEST_TIME));
 
   expect(formatIntervals(outcomes)).toEqual(['1 min', '6 min', '10 min', '6 d']);
 });
@@ -99,7 +98,9 @@ test('a review card falls due at the start of a study day', () => {
 });
 
 test('the maximum stability gives the maximum interval', () => {
-  const { hard, good, easy } = previewAtDueTime(buildReviewSchedule(NOW, { stability: 36_500 }));
+  const { hard, good, easy } = previewAtDueTime(
+    buildReviewSchedule(TEST_TIME, { stability: 36_500 }),
+  );
 
   expect([hard, good, easy].map((outcome) => outcome.scheduledDays)).toEqual([
     36_500, 36_500, 36_500,
@@ -107,7 +108,7 @@ test('the maximum stability gives the maximum interval', () => {
 });
 
 test('a last review in the future counts as zero elapsed days', () => {
-  const schedule = buildReviewSchedule(NOW, { lastReview: getStudyDayStart(NOW, 365) });
+  const schedule = buildReviewSchedule(TEST_TIME, { lastReview: getStudyDayStart(TEST_TIME, 365) });
 
   expect(previewAtDueTime(schedule).good.elapsedDays).toBe(0);
 });
@@ -115,7 +116,7 @@ test('a last review in the future counts as zero elapsed days', () => {
 test.each([{ stability: 0 }, { stability: 0.001 }, { difficulty: 0.5 }, { difficulty: 11 }])(
   'a review card with the out-of-range value %j can be rated',
   (fields) => {
-    const { good } = previewAtDueTime(buildReviewSchedule(NOW, fields));
+    const { good } = previewAtDueTime(buildReviewSchedule(TEST_TIME, fields));
 
     expect(good.scheduledDays).toBeGreaterThanOrEqual(1);
   },

@@ -1,16 +1,14 @@
 import { createTestDeck } from '../../../../test-support/builders';
 import { getStore } from '../../../../test-support/devices';
+import { waitUntil } from '../../../../test-support/polling';
 import { createSyncedDevices } from '../../../../test-support/sync/devices';
 import {
   advanceTimers,
-  FIRST_RETRY_DELAY_MS,
   getEngineStatus,
   readSyncStatus,
   startEngine,
   waitForLiveUpdates,
-  waitUntil,
   waitUntilIdle,
-  WRITE_DEBOUNCE_MS,
 } from '../../../../test-support/sync/engine';
 import {
   dropRequest,
@@ -20,6 +18,8 @@ import {
   respondWithStatus,
   stallRequest,
 } from '../../../../test-support/sync/network';
+import { MIN_RETRY_DELAY_MS } from '../retryingTask';
+import { WRITE_DEBOUNCE_MS } from '../syncTriggers';
 
 const RETRY_DELAYS_MS = [2, 4, 8, 16, 32, 64, 128, 256, 300, 300, 300].map(
   (seconds) => seconds * 1000,
@@ -139,7 +139,7 @@ test('a stalled request times out after 60 seconds and is retried', async () => 
   const device = await createDeviceWithStalledPush();
 
   await advanceTimers(device, 60_000);
-  await advanceTimers(device, FIRST_RETRY_DELAY_MS);
+  await advanceTimers(device, MIN_RETRY_DELAY_MS);
 
   expect(device.network.routes).toEqual([PUSH, PUSH]);
   expect(await readSyncStatus(device)).toMatchObject({ phase: 'synced' });

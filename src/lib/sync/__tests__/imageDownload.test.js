@@ -1,14 +1,12 @@
-import { createTestCard } from '../../../../test-support/builders';
+import { createTestCard, TEST_IMAGE } from '../../../../test-support/builders';
 import { getStore } from '../../../../test-support/devices';
 import {
   createDevicesWithCard,
   createSyncedDevices,
   syncDevices,
-  TEST_IMAGE,
 } from '../../../../test-support/sync/devices';
 import {
   advanceTimers,
-  FIRST_RETRY_DELAY_MS,
   readSyncStatus,
   startEngine,
   waitForLiveUpdates,
@@ -17,6 +15,7 @@ import { respondWithStatus, runBeforeResponse } from '../../../../test-support/s
 import { wipeDevice } from '../../account/deviceWipe';
 import { readImage } from '../../cards/images';
 import { downloadImage, downloadImages, uploadImages } from '../imageTransfer';
+import { MIN_RETRY_DELAY_MS } from '../retryingTask';
 
 const DOWNLOAD = 'GET /images/';
 
@@ -45,7 +44,7 @@ test('a download is retried after a 404', async () => {
   await startEngine(deviceB);
   await uploadImages(deviceA);
 
-  await advanceTimers(deviceB, FIRST_RETRY_DELAY_MS);
+  await advanceTimers(deviceB, MIN_RETRY_DELAY_MS);
 
   expect(await readImage(getStore(deviceB), card.imageId)).toBe(TEST_IMAGE.base64);
 });

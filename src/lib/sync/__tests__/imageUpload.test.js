@@ -1,21 +1,14 @@
-import { createTestCard, rateCardById } from '../../../../test-support/builders';
+import { createTestCard, rateCardById, TEST_IMAGE } from '../../../../test-support/builders';
 import { getAccount, getStore } from '../../../../test-support/devices';
+import { waitUntil } from '../../../../test-support/polling';
 import {
   advanceClocks,
   createDevicesWithCard,
   createSyncedDevices,
   purgeServer,
   syncDevices,
-  TEST_IMAGE,
 } from '../../../../test-support/sync/devices';
-import {
-  advanceTimers,
-  FIRST_RETRY_DELAY_MS,
-  readSyncStatus,
-  startEngine,
-  waitUntil,
-  WRITE_DEBOUNCE_MS,
-} from '../../../../test-support/sync/engine';
+import { advanceTimers, readSyncStatus, startEngine } from '../../../../test-support/sync/engine';
 import {
   dropRequest,
   dropResponse,
@@ -31,6 +24,8 @@ import { NetworkError } from '../../../api/errors';
 import { deleteCard, updateCard } from '../../cards/cards';
 import { downloadImages, uploadImages } from '../imageTransfer';
 import { hasPendingRows } from '../pushBatch';
+import { MIN_RETRY_DELAY_MS } from '../retryingTask';
+import { WRITE_DEBOUNCE_MS } from '../syncTriggers';
 
 const UPLOAD = 'PUT /images/';
 
@@ -49,7 +44,7 @@ test('a failed upload is retried after the backoff', async () => {
   await startEngine(device);
   expect(await readSyncStatus(device)).toMatchObject({ phase: 'retrying', pendingCount: 1 });
 
-  await advanceTimers(device, FIRST_RETRY_DELAY_MS);
+  await advanceTimers(device, MIN_RETRY_DELAY_MS);
 
   expect(await device.api.checkImage(cards[0].imageId)).toBe(true);
   expect(await readSyncStatus(device)).toMatchObject({ phase: 'synced' });
@@ -70,7 +65,7 @@ test('an image whose upload response was lost is not sent again', async () => {
   device.network.interceptNext(UPLOAD, dropResponse);
   await startEngine(device);
 
-  await advanceTimers(device, FIRST_RETRY_DELAY_MS);
+  await advanceTimers(device, MIN_RETRY_DELAY_MS);
 
   expect(device.network.routes).toEqual([`HEAD /images/${cards[0].imageId}`]);
   expect(await readSyncStatus(device)).toMatchObject({ phase: 'synced' });

@@ -2,19 +2,19 @@ import { WebSocket } from 'ws';
 
 import { createTestCard } from '../../../../test-support/builders';
 import { getStore } from '../../../../test-support/devices';
+import { waitUntil } from '../../../../test-support/polling';
+import { getStatus } from '../../../../test-support/session';
 import { readSharedCollection } from '../../../../test-support/sync/collection';
 import { createSyncedDevices, syncDevices } from '../../../../test-support/sync/devices';
 import {
   advanceTimers,
-  FIRST_RETRY_DELAY_MS,
   startEngine,
   waitForLiveUpdates,
-  waitUntil,
   waitUntilIdle,
-  WRITE_DEBOUNCE_MS,
 } from '../../../../test-support/sync/engine';
 import { PULL, PUSH, runBeforeResponse } from '../../../../test-support/sync/network';
-import { getSessionStatus } from '../../account/sessionState';
+import { MIN_RETRY_DELAY_MS } from '../retryingTask';
+import { WRITE_DEBOUNCE_MS } from '../syncTriggers';
 
 function waitUntilClosed(socket) {
   return waitUntil(() => socket.readyState === WebSocket.CLOSED);
@@ -67,7 +67,7 @@ test('a dropped socket reconnects and pulls what it missed', async () => {
   await createTestCard(getStore(deviceA));
   await syncDevices(deviceA);
 
-  await advanceTimers(deviceB, FIRST_RETRY_DELAY_MS);
+  await advanceTimers(deviceB, MIN_RETRY_DELAY_MS);
   await waitForLiveUpdates(deviceB, 2);
 
   expect((await readSharedCollection(deviceA, deviceB)).cards).toHaveLength(1);
@@ -83,7 +83,7 @@ test.each([
 
   await changeState(device);
   await waitUntilClosed(device.network.sockets[0]);
-  await advanceTimers(device, FIRST_RETRY_DELAY_MS);
+  await advanceTimers(device, MIN_RETRY_DELAY_MS);
 
   expect(device.network.sockets).toHaveLength(1);
 });
@@ -95,9 +95,9 @@ test('a socket that the server rejects expires the session', async () => {
   await waitUntilClosed(device.network.sockets[0]);
   await device.api.signOut();
 
-  await advanceTimers(device, FIRST_RETRY_DELAY_MS);
+  await advanceTimers(device, MIN_RETRY_DELAY_MS);
   await waitUntilClosed(device.network.sockets[1]);
   await waitUntilIdle(device);
 
-  expect(getSessionStatus(device.session.getState())).toBe('expired');
+  expect(getStatus(device)).toBe('expired');
 });

@@ -1,12 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { createTestCard } from '../../../../test-support/builders';
+import { createTestCard, TEST_IMAGE } from '../../../../test-support/builders';
 import { getStore } from '../../../../test-support/devices';
-import {
-  createSyncedDevices,
-  syncDevices,
-  TEST_IMAGE,
-} from '../../../../test-support/sync/devices';
+import { createSyncedDevices, syncDevices } from '../../../../test-support/sync/devices';
 import { getCardRow } from '../../../db/cards';
 import { deleteCard } from '../../cards/cards';
 import { readImage } from '../../cards/images';

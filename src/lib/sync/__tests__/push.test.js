@@ -82,7 +82,7 @@ test('one invalid row does not block the other 499', async () => {
   expect(decks.length + cards.length).toBe(499);
 });
 
-test('an invalid row is listed with the field at fault', async () => {
+test('an invalid row is listed with its invalid field', async () => {
   const { deviceA, invalidCard } = await createBatchWithInvalidCard();
 
   await syncDevices(deviceA);

@@ -1,5 +1,7 @@
 import { createTestCard, createTestDeck } from '../../../../test-support/builders';
-import { ACCOUNT_PASSWORD, getAccount, getStore } from '../../../../test-support/devices';
+import { getAccount, getAccountLogin, getStore } from '../../../../test-support/devices';
+import { waitUntil } from '../../../../test-support/polling';
+import { getStatus } from '../../../../test-support/session';
 import {
   createDevicesWithCard,
   createSyncedDevices,
@@ -9,16 +11,14 @@ import {
   advanceTimers,
   readSyncStatus,
   startEngine,
-  waitUntil,
   waitUntilIdle,
-  WRITE_DEBOUNCE_MS,
 } from '../../../../test-support/sync/engine';
 import { PUSH, stallRequest } from '../../../../test-support/sync/network';
 import { listServerRows } from '../../../../test-support/testServer';
 import { AccountMismatchError, signIn, switchAccount } from '../../account/authentication';
 import { wipeDevice } from '../../account/deviceWipe';
-import { getSessionStatus } from '../../account/sessionState';
 import { downloadVault } from '../../vault/vaultSetup';
+import { WRITE_DEBOUNCE_MS } from '../syncTriggers';
 
 /** Returns a device that received a 401 while it had 30 queued changes. */
 async function createExpiredDevice() {
@@ -28,10 +28,6 @@ async function createExpiredDevice() {
   await device.api.signOut();
   await advanceTimers(device, WRITE_DEBOUNCE_MS);
   return device;
-}
-
-function buildLogin(device) {
-  return { email: getAccount(device).email, password: ACCOUNT_PASSWORD };
 }
 
 function listStoredKeys({ database }) {
@@ -44,14 +40,14 @@ describe('after a 401', () => {
   test('the session is expired and the queue is unchanged', async () => {
     const device = await createExpiredDevice();
 
-    expect(getSessionStatus(device.session.getState())).toBe('expired');
+    expect(getStatus(device)).toBe('expired');
     expect(await readSyncStatus(device)).toMatchObject({ pendingCount: 30, maxAttemptCount: 0 });
   });
 
   test('signing in to the same account pushes the queued changes', async () => {
     const device = await createExpiredDevice();
 
-    await signIn(device, buildLogin(device));
+    await signIn(device, getAccountLogin(device));
     await waitUntilIdle(device);
 
     const { decks, cards } = await listServerRows(getAccount(device).id);
@@ -62,7 +58,9 @@ describe('after a 401', () => {
     const device = await createExpiredDevice();
     const [otherDevice] = await createSyncedDevices(1);
 
-    await expect(signIn(device, buildLogin(otherDevice))).rejects.toThrow(AccountMismatchError);
+    await expect(signIn(device, getAccountLogin(otherDevice))).rejects.toThrow(
+      AccountMismatchError,
+    );
     await waitUntilIdle(device);
 
     expect(await readSyncStatus(device)).toMatchObject({ pendingCount: 30 });
@@ -71,7 +69,9 @@ describe('after a 401', () => {
   test('switching to another account pushes nothing to it', async () => {
     const device = await createExpiredDevice();
     const [otherDevice] = await createSyncedDevices(1);
-    const mismatchError = await signIn(device, buildLogin(otherDevice)).catch((error) => error);
+    const mismatchError = await signIn(device, getAccountLogin(otherDevice)).catch(
+      (error) => error,
+    );
 
     await switchAccount(device, mismatchError.newSession);
     await downloadVault(device);

@@ -8,11 +8,11 @@ import {
   startEngine,
   waitForLiveUpdates,
   waitUntilIdle,
-  WRITE_DEBOUNCE_MS,
 } from '../../../../test-support/sync/engine';
 import { corruptPushedRow, dropRequest, PULL, PUSH } from '../../../../test-support/sync/network';
 import { listServerRows } from '../../../../test-support/testServer';
 import { retrySync } from '../syncSummary';
+import { WRITE_DEBOUNCE_MS } from '../syncTriggers';
 
 async function createRunningDevice({ cardCount = 0 } = {}) {
   const [device] = await createSyncedDevices(1);
@@ -41,6 +41,18 @@ test('starting the engine syncs', async () => {
   await startEngine(device);
 
   expect(await readSyncStatus(device)).toMatchObject({ phase: 'synced', pendingCount: 0 });
+});
+
+test.each([
+  [1999, []],
+  [2000, [PUSH]],
+])('%d ms after a write, the requests are %j', async (elapsedMs, expectedRoutes) => {
+  const device = await createRunningDevice();
+  await createTestDeck(getStore(device));
+
+  await advanceTimers(device, elapsedMs);
+
+  expect(device.network.routes).toEqual(expectedRoutes);
 });
 
 test('each write restarts the debounce', async () => {

@@ -1,10 +1,6 @@
 import { createTestCard, rateCardById } from '../../../../test-support/builders';
-import { getStore } from '../../../../test-support/devices';
-import {
-  createLocalDevice,
-  exportToText,
-  importExportText,
-} from '../../../../test-support/node/transfer';
+import { createLocalDevice, getStore } from '../../../../test-support/devices';
+import { exportToText, importExportText } from '../../../../test-support/node/transfer';
 import { listReviewLogsOfDeletedCards } from '../../../db/reviewLogTransfer';
 import { deleteDeck } from '../../cards/decks';
 import { getStreak } from '../../progress/streak';

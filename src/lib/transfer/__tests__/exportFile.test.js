@@ -1,15 +1,20 @@
 import path from 'node:path';
 
-import { createTestCard, createTestDeck, rateCardById } from '../../../../test-support/builders';
+import {
+  corruptCard,
+  createTestCard,
+  createTestDeck,
+  rateCardById,
+  TEST_IMAGE,
+} from '../../../../test-support/builders';
 import {
   createLinkedDevice,
+  createLocalDevice,
   createUnlockedDevice,
   getStore,
 } from '../../../../test-support/devices';
 import {
   buildExportText,
-  buildJpegBase64,
-  createLocalDevice,
   exportToText,
   previewExportText,
 } from '../../../../test-support/node/transfer';
@@ -24,7 +29,7 @@ import { createPayloadWriter } from '../payload';
 /** Returns a device that has a card, but whose image is only on the server. */
 async function createDeviceWithMissingImage() {
   const deviceA = await createUnlockedDevice();
-  await createTestCard(getStore(deviceA), { image: { base64: buildJpegBase64() } });
+  await createTestCard(getStore(deviceA), { image: TEST_IMAGE });
   await syncRows(deviceA);
   await uploadImages(deviceA);
   const deviceB = await createLinkedDevice(deviceA);
@@ -92,7 +97,7 @@ test('allowsOmissions exports a card without its missing image', async () => {
 test('an image whose file is lost is reported', async () => {
   jest.spyOn(console, 'warn').mockReturnValueOnce();
   const device = await createLocalDevice();
-  await createTestCard(getStore(device), { image: { base64: buildJpegBase64() } });
+  await createTestCard(getStore(device), { image: TEST_IMAGE });
   await device.fileStore.deleteAllImages();
 
   await expect(exportToText(device)).rejects.toMatchObject({ omissions: { missingImageCount: 1 } });
@@ -100,8 +105,8 @@ test('an image whose file is lost is reported', async () => {
 
 test('an unreadable card is reported', async () => {
   const device = await createLocalDevice();
-  await createTestCard(getStore(device));
-  await device.database.runScript('UPDATE cards SET front = back');
+  const card = await createTestCard(getStore(device));
+  await corruptCard(device, card.id);
 
   const exporting = exportToText(device);
 

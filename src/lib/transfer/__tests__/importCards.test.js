@@ -1,9 +1,7 @@
-import { buildCards } from '../../../../test-support/builders';
-import { createTestStore, getStore } from '../../../../test-support/devices';
+import { buildCards, TEST_IMAGE } from '../../../../test-support/builders';
+import { createLocalDevice, createTestStore, getStore } from '../../../../test-support/devices';
 import {
   buildExportText,
-  buildJpegBase64,
-  createLocalDevice,
   importExportText,
   listAllCards,
 } from '../../../../test-support/node/transfer';
@@ -38,7 +36,7 @@ test('a failure at two thirds of 30,000 cards leaves no partial deck', async () 
 
 test('a failed import leaves no image file', async () => {
   const device = await createLocalDevice();
-  const card = { front: 'Flag of Peru', back: 'Red and white', image: buildJpegBase64() };
+  const card = { front: 'Flag of Peru', back: 'Red and white', image: TEST_IMAGE.base64 };
   const text = await buildExportText(device, buildRecords([card]));
   await failAfterCardCount(device, 0);
 

@@ -1,7 +1,7 @@
+import { buildImage, buildReviewSchedule } from '../../../../test-support/builders';
+import { createLocalDevice } from '../../../../test-support/devices';
 import {
   buildExportText,
-  buildJpegBase64,
-  createLocalDevice,
   importExportText,
   listAllCards,
   previewExportText,
@@ -14,16 +14,7 @@ const DAMAGED = { reason: 'damaged' };
 const DECK = { type: 'deck', name: 'Capitals' };
 const CARD = { type: 'card', front: 'Capital of Peru', back: 'Lima' };
 const TIME = Date.UTC(2027, 0, 1);
-const SCHEDULE = {
-  state: 'review',
-  stability: 5,
-  difficulty: 5,
-  due: TIME,
-  lastReview: TIME,
-  reps: 1,
-  lapses: 0,
-  learningStep: 0,
-};
+const SCHEDULE = buildReviewSchedule(TIME);
 const LOG = { rating: 3, reviewedAt: TIME, elapsedDays: 0, scheduledDays: 1, prevState: 'new' };
 const SETTINGS = {
   type: 'settings',
@@ -33,7 +24,7 @@ const SETTINGS = {
   targetRetention: 0.9,
 };
 
-const changeFile = (changes) => JSON.stringify({ ...FILE, ...changes });
+const buildFileText = (changes) => JSON.stringify({ ...FILE, ...changes });
 
 let device;
 
@@ -52,7 +43,7 @@ test.each([
 });
 
 test('the preview counts the cards, images and reviews', async () => {
-  const image = buildJpegBase64(MAX_IMAGE_BYTES);
+  const image = buildImage(MAX_IMAGE_BYTES).base64;
   const fullCard = { ...CARD, image, schedule: SCHEDULE, reviewLogs: [LOG] };
   const text = await buildExportText(device, [DECK, CARD, fullCard, SETTINGS]);
 
@@ -74,20 +65,23 @@ test('a wrong password is rejected', async () => {
 test('kdfParams.N of 2^22 is rejected before derivation', async () => {
   device.crypto = { ...device.crypto, scrypt: jest.fn() };
 
-  const preview = previewExportText(device, changeFile({ kdfParams: { N: 2 ** 22, r: 8, p: 1 } }));
+  const preview = previewExportText(
+    device,
+    buildFileText({ kdfParams: { N: 2 ** 22, r: 8, p: 1 } }),
+  );
 
   await expect(preview).rejects.toMatchObject(DAMAGED);
   expect(device.crypto.scrypt).not.toHaveBeenCalled();
 });
 
 test.each([
-  ['an unknown version', changeFile({ v: 2 })],
-  ['another format', changeFile({ format: 'notes' })],
-  ['a short nonce', changeFile({ nonce: 'AAAA' })],
-  ['no ciphertext', changeFile({ ciphertext: undefined })],
-  ['an empty ciphertext', changeFile({ ciphertext: '' })],
-  ['invalid base64', changeFile({ ciphertext: `!!!!${FILE.ciphertext}` })],
-  ['a changed byte', changeFile({ ciphertext: `A${FILE.ciphertext.slice(1)}` })],
+  ['an unknown version', buildFileText({ v: 2 })],
+  ['another format', buildFileText({ format: 'notes' })],
+  ['a short nonce', buildFileText({ nonce: 'AAAA' })],
+  ['no ciphertext', buildFileText({ ciphertext: undefined })],
+  ['an empty ciphertext', buildFileText({ ciphertext: '' })],
+  ['invalid base64', buildFileText({ ciphertext: `!!!!${FILE.ciphertext}` })],
+  ['a changed byte', buildFileText({ ciphertext: `A${FILE.ciphertext.slice(1)}` })],
   ['a missing end', JSON.stringify(FILE).slice(0, -10)],
 ])('a file with %s is rejected', async (_description, text) => {
   await expect(previewExportText(device, text)).rejects.toMatchObject(DAMAGED);
@@ -109,7 +103,7 @@ test.each([
   ['an empty back', { back: ' ' }],
   ['a PNG image', { image: 'iVBORw0KGgo=' }],
   ['an image that is not base64', { image: '/9j/!!!!' }],
-  ['an oversized image', { image: buildJpegBase64(MAX_IMAGE_BYTES + 1) }],
+  ['an oversized image', { image: buildImage(MAX_IMAGE_BYTES + 1).base64 }],
   ['a stability of 0', { schedule: { ...SCHEDULE, stability: 0 } }],
   ['a difficulty of 11', { schedule: { ...SCHEDULE, difficulty: 11 } }],
   ['a lastReview of 0', { schedule: { ...SCHEDULE, lastReview: 0 } }],

@@ -2,15 +2,20 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { pick } from 'es-toolkit';
 import * as fc from 'fast-check';
 
-import { createTestCard, createTestDeck, rateCardById } from '../../../../test-support/builders';
+import {
+  buildImage,
+  createTestCard,
+  createTestDeck,
+  rateCardById,
+  TEST_IMAGE,
+} from '../../../../test-support/builders';
 import {
   createLinkedDevice,
+  createLocalDevice,
   createUnlockedDevice,
   getStore,
 } from '../../../../test-support/devices';
 import {
-  buildJpegBase64,
-  createLocalDevice,
   exportToText,
   importExportText,
   listAllCards,
@@ -45,7 +50,7 @@ function listLogs({ database }) {
   return database.queryRows('SELECT cardId FROM review_logs WHERE deleted = 0');
 }
 
-async function syncDevices(...devices) {
+async function syncRowsAndImages(...devices) {
   for (const device of devices) {
     await syncRows(device);
     await uploadImages(device);
@@ -66,9 +71,7 @@ async function addDeck(store, { cards, ...deckFields }) {
 
 test('any collection survives a round trip', async () => {
   const texts = fc.string({ unit: 'binary', minLength: 1 }).filter((text) => text.trim() !== '');
-  const images = fc
-    .integer({ min: 3, max: 300_000 })
-    .map((size) => ({ base64: buildJpegBase64(size) }));
+  const images = fc.integer({ min: 3, max: 300_000 }).map(buildImage);
   const cards = fc.record({
     front: texts,
     back: texts,
@@ -96,16 +99,16 @@ test('any collection survives a round trip', async () => {
 test('a deleted deck is restored on both devices, with each review once', async () => {
   const deviceA = await createUnlockedDevice();
   const deviceB = await createLinkedDevice(deviceA);
-  const card = await createTestCard(getStore(deviceA), { image: { base64: buildJpegBase64() } });
+  const card = await createTestCard(getStore(deviceA), { image: TEST_IMAGE });
   await rateCardById(getStore(deviceA), card.id, 'easy');
   const expectedContent = await readContent(deviceA);
   const text = await exportToText(deviceA);
-  await syncDevices(deviceA, deviceB);
+  await syncRowsAndImages(deviceA, deviceB);
   await deleteDeck(getStore(deviceA), card.deckId);
-  await syncDevices(deviceA, deviceB);
+  await syncRowsAndImages(deviceA, deviceB);
 
   await importExportText(deviceA, text);
-  await syncDevices(deviceA, deviceB);
+  await syncRowsAndImages(deviceA, deviceB);
 
   for (const device of [deviceA, deviceB]) {
     expect(await readContent(device)).toEqual(expectedContent);

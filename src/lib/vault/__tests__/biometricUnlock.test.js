@@ -4,7 +4,7 @@ import {
   getStore,
   restartDevice,
 } from '../../../../test-support/devices';
-import { getStatus } from '../../../../test-support/session';
+import { getStatus, PASSWORD_CHANGE } from '../../../../test-support/session';
 import vectors from '../../../../test-support/vectors/crypto.json';
 import {
   BiometricError,
@@ -85,10 +85,7 @@ test('a password change keeps biometric unlock', async () => {
   const device = await createUnlockedDevice();
   const { masterKey } = getStore(device);
   await enableBiometrics(device);
-  await changeEncryptionPassword(device, {
-    currentPassword: ENCRYPTION_PASSWORD,
-    newPassword: 'the new encryption password',
-  });
+  await changeEncryptionPassword(device, PASSWORD_CHANGE);
   await lockVault(device);
 
   await unlockWithBiometrics(device);

@@ -4,7 +4,11 @@ import {
   ENCRYPTION_PASSWORD,
   getStore,
 } from '../../../../test-support/devices';
-import { checkPassword } from '../../../../test-support/session';
+import {
+  checkPassword,
+  NEW_ENCRYPTION_PASSWORD,
+  PASSWORD_CHANGE,
+} from '../../../../test-support/session';
 import {
   createTestNetwork,
   dropRequest,
@@ -18,16 +22,13 @@ import {
   WrongPasswordError,
 } from '../encryptionPassword';
 
-const NEW_PASSWORD = 'the new encryption password';
-const CHANGE = { currentPassword: ENCRYPTION_PASSWORD, newPassword: NEW_PASSWORD };
-
-/** Returns a device that lost its connection right after the server stored CHANGE. */
+/** Returns a device that lost its connection right after the server stored PASSWORD_CHANGE. */
 async function createDeviceWithUnconfirmedChange() {
   const network = createTestNetwork();
   const device = await createUnlockedDevice(network.services);
   network.interceptNext('PUT /vault', dropResponse);
   network.interceptNext('GET /vault', dropRequest);
-  await changeEncryptionPassword(device, CHANGE).catch(ignoreRequestError);
+  await changeEncryptionPassword(device, PASSWORD_CHANGE).catch(ignoreRequestError);
   return device;
 }
 
@@ -37,21 +38,23 @@ test('the password is verified offline', async () => {
   device.connectivity.setOnline(false);
 
   expect(await checkPassword(device, ENCRYPTION_PASSWORD)).toBe(true);
-  expect(await checkPassword(device, NEW_PASSWORD)).toBe(false);
+  expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(false);
 });
 
 test('a new password unwraps the same master key', async () => {
   const device = await createUnlockedDevice();
 
-  await changeEncryptionPassword(device, CHANGE);
+  await changeEncryptionPassword(device, PASSWORD_CHANGE);
 
-  expect(await verifyEncryptionPassword(device, NEW_PASSWORD)).toEqual(getStore(device).masterKey);
+  expect(await verifyEncryptionPassword(device, NEW_ENCRYPTION_PASSWORD)).toEqual(
+    getStore(device).masterKey,
+  );
 });
 
 test('the old password stops working', async () => {
   const device = await createUnlockedDevice();
 
-  await changeEncryptionPassword(device, CHANGE);
+  await changeEncryptionPassword(device, PASSWORD_CHANGE);
 
   expect(await checkPassword(device, ENCRYPTION_PASSWORD)).toBe(false);
 });
@@ -59,7 +62,7 @@ test('the old password stops working', async () => {
 test('a wrong current password changes nothing', async () => {
   const device = await createUnlockedDevice();
 
-  const change = changeEncryptionPassword(device, { ...CHANGE, currentPassword: 'wrong' });
+  const change = changeEncryptionPassword(device, { ...PASSWORD_CHANGE, currentPassword: 'wrong' });
 
   await expect(change).rejects.toThrow(WrongPasswordError);
   expect(await device.api.getVault()).toMatchObject({ version: 1 });
@@ -69,7 +72,7 @@ test('a change without a connection keeps the old password', async () => {
   const device = await createUnlockedDevice();
   device.connectivity.setOnline(false);
 
-  await expect(changeEncryptionPassword(device, CHANGE)).rejects.toThrow(NetworkError);
+  await expect(changeEncryptionPassword(device, PASSWORD_CHANGE)).rejects.toThrow(NetworkError);
 
   expect(await checkPassword(device, ENCRYPTION_PASSWORD)).toBe(true);
 });
@@ -77,16 +80,16 @@ test('a change without a connection keeps the old password', async () => {
 test("the later of two concurrent changes fails, and the earlier one's password applies", async () => {
   const deviceA = await createUnlockedDevice();
   const deviceB = await createLinkedDevice(deviceA);
-  await changeEncryptionPassword(deviceA, CHANGE);
+  await changeEncryptionPassword(deviceA, PASSWORD_CHANGE);
 
   const change = changeEncryptionPassword(deviceB, {
-    ...CHANGE,
+    ...PASSWORD_CHANGE,
     newPassword: 'chosen on device B',
   });
 
   await expect(change).rejects.toMatchObject({ status: 409 });
   expect(await checkPassword(deviceB, ENCRYPTION_PASSWORD)).toBe(false);
-  expect(await checkPassword(deviceB, NEW_PASSWORD)).toBe(true);
+  expect(await checkPassword(deviceB, NEW_ENCRYPTION_PASSWORD)).toBe(true);
 });
 
 test('a change whose response is lost succeeds', async () => {
@@ -94,7 +97,7 @@ test('a change whose response is lost succeeds', async () => {
   const device = await createUnlockedDevice(network.services);
   network.interceptNext('PUT /vault', dropResponse);
 
-  await changeEncryptionPassword(device, CHANGE);
+  await changeEncryptionPassword(device, PASSWORD_CHANGE);
 
   expect(await checkPassword(device, ENCRYPTION_PASSWORD)).toBe(false);
 });
@@ -102,16 +105,16 @@ test('a change whose response is lost succeeds', async () => {
 test('repeating an unconfirmed change succeeds', async () => {
   const device = await createDeviceWithUnconfirmedChange();
 
-  await changeEncryptionPassword(device, CHANGE);
+  await changeEncryptionPassword(device, PASSWORD_CHANGE);
 
-  expect(await checkPassword(device, NEW_PASSWORD)).toBe(true);
+  expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(true);
 });
 
 test('repeating an unconfirmed change succeeds after a sync has adopted it', async () => {
   const device = await createDeviceWithUnconfirmedChange();
   await syncRows(device);
 
-  await changeEncryptionPassword(device, CHANGE);
+  await changeEncryptionPassword(device, PASSWORD_CHANGE);
 
-  expect(await checkPassword(device, NEW_PASSWORD)).toBe(true);
+  expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(true);
 });

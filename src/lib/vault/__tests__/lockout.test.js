@@ -25,7 +25,7 @@ test('four wrong passwords do not block', async () => {
   expect(await checkPassword(device, ENCRYPTION_PASSWORD)).toBe(true);
 });
 
-test('five wrong passwords block even the right one', async () => {
+test('five wrong passwords block even the correct one', async () => {
   const device = await createDeviceWithFailures(5);
 
   await expect(checkPassword(device, ENCRYPTION_PASSWORD)).rejects.toThrow(LockoutError);
@@ -57,7 +57,7 @@ test('each further wrong password blocks again', async () => {
   expect(await getRemainingBlockMs(device)).toBe(30_000);
 });
 
-test('the right password resets the count', async () => {
+test('the correct password resets the count', async () => {
   const device = await createDeviceWithFailures(4);
   await checkPassword(device, ENCRYPTION_PASSWORD);
 

@@ -1,11 +1,10 @@
 import {
-  ACCOUNT_PASSWORD,
   createLinkedDevice,
+  createSignedUpDevice,
   createTestDevice,
   createUnlockedDevice,
   ENCRYPTION_PASSWORD,
-  generateEmail,
-  getAccount,
+  getAccountLogin,
   getStore,
 } from '../../../../test-support/devices';
 import { getStatus } from '../../../../test-support/session';
@@ -19,19 +18,18 @@ import vectors from '../../../../test-support/vectors/crypto.json';
 import { ignoreRequestError, NetworkError } from '../../../api/errors';
 import { readDeviceState } from '../../../db/deviceState';
 import { signOut } from '../../account/accountRemoval';
-import { signIn, signUp } from '../../account/authentication';
+import { signIn } from '../../account/authentication';
 import { unlockWithPassword } from '../locking';
 import { createVault, downloadVault } from '../vaultSetup';
 
-async function createSignedUpDevice() {
+async function createDeviceWithNetwork() {
   const network = createTestNetwork();
-  const device = await createTestDevice(network.services);
-  await signUp(device, { email: generateEmail(), password: ACCOUNT_PASSWORD });
+  const device = await createSignedUpDevice(network.services);
   return { device, network };
 }
 
 test('a new account has no vault to download', async () => {
-  const { device } = await createSignedUpDevice();
+  const { device } = await createDeviceWithNetwork();
 
   expect(await downloadVault(device)).toBe(false);
 });
@@ -45,9 +43,9 @@ test('a second device unlocks the same master key', async () => {
 });
 
 test('the second of two devices that submit the setup discards its key and locks', async () => {
-  const { device: deviceA } = await createSignedUpDevice();
+  const { device: deviceA } = await createDeviceWithNetwork();
   const deviceB = await createTestDevice();
-  await signIn(deviceB, { email: getAccount(deviceA).email, password: ACCOUNT_PASSWORD });
+  await signIn(deviceB, getAccountLogin(deviceA));
   await createVault(deviceA, ENCRYPTION_PASSWORD);
 
   await createVault(deviceB, 'password of device B');
@@ -59,7 +57,7 @@ test('the second of two devices that submit the setup discards its key and locks
 });
 
 test('a key that the server did not receive is never used', async () => {
-  const { device, network } = await createSignedUpDevice();
+  const { device, network } = await createDeviceWithNetwork();
   network.interceptNext('POST /vault', dropRequest);
 
   await expect(createVault(device, ENCRYPTION_PASSWORD)).rejects.toThrow(NetworkError);
@@ -68,7 +66,7 @@ test('a key that the server did not receive is never used', async () => {
 });
 
 test('a setup repeated after a lost response can be unlocked', async () => {
-  const { device, network } = await createSignedUpDevice();
+  const { device, network } = await createDeviceWithNetwork();
   network.interceptNext('POST /vault', dropResponse);
   await createVault(device, ENCRYPTION_PASSWORD).catch(ignoreRequestError);
 
@@ -79,7 +77,7 @@ test('a setup repeated after a lost response can be unlocked', async () => {
 });
 
 test('a sign-out during the setup leaves no vault for the next account', async () => {
-  const { device, network } = await createSignedUpDevice();
+  const { device, network } = await createDeviceWithNetwork();
   network.interceptNext(
     'POST /vault',
     runBeforeResponse(() => signOut(device)),
@@ -91,7 +89,7 @@ test('a sign-out during the setup leaves no vault for the next account', async (
 });
 
 test('a vault with weaker kdfParams is refused', async () => {
-  const { device, network } = await createSignedUpDevice();
+  const { device, network } = await createDeviceWithNetwork();
   const weakVault = { ...vectors.vault, kdfParams: { N: 2, r: 8, p: 1 } };
   network.interceptNext('GET /vault', () => Response.json(weakVault));
 

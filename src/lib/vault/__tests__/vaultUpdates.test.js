@@ -1,17 +1,19 @@
 import {
-  ACCOUNT_PASSWORD,
   createLinkedDevice,
-  createTestDevice,
+  createSignedUpDevice,
   createUnlockedDevice,
   ENCRYPTION_PASSWORD,
-  generateEmail,
   getAccount,
 } from '../../../../test-support/devices';
-import { checkPassword } from '../../../../test-support/session';
+import {
+  checkPassword,
+  NEW_ENCRYPTION_PASSWORD,
+  PASSWORD_CHANGE,
+} from '../../../../test-support/session';
 import { createTestNetwork } from '../../../../test-support/sync/network';
 import { backUpServerAccount, restoreServerAccount } from '../../../../test-support/testServer';
 import { readDeviceState } from '../../../db/deviceState';
-import { signUp } from '../../account/authentication';
+import { KEY_BYTES } from '../../crypto/keyDerivation';
 import { syncRows } from '../../sync/syncRows';
 import { changeEncryptionPassword } from '../encryptionPassword';
 import { lockVault } from '../locking';
@@ -19,20 +21,17 @@ import { buildVault } from '../vaultFormat';
 import { createVault } from '../vaultSetup';
 import { reconcileVault } from '../vaultUpdates';
 
-const NEW_PASSWORD = 'the new encryption password';
-const CHANGE = { currentPassword: ENCRYPTION_PASSWORD, newPassword: NEW_PASSWORD };
-
 describe('after a password change on another device', () => {
   let device;
 
   beforeEach(async () => {
     device = await createUnlockedDevice();
     await syncRows(device);
-    await changeEncryptionPassword(await createLinkedDevice(device), CHANGE);
+    await changeEncryptionPassword(await createLinkedDevice(device), PASSWORD_CHANGE);
   });
 
   test('the new password works before a sync', async () => {
-    expect(await checkPassword(device, NEW_PASSWORD)).toBe(true);
+    expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(true);
   });
 
   test('the old password stops working after a sync', async () => {
@@ -55,7 +54,7 @@ describe('after a password change on another device', () => {
     await syncRows(device);
     device.connectivity.setOnline(false);
 
-    expect(await checkPassword(device, NEW_PASSWORD)).toBe(true);
+    expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(true);
   });
 });
 
@@ -74,27 +73,27 @@ describe('with a vault that the account did not write', () => {
   }
 
   test('another master key is never adopted', async () => {
-    const masterKey = device.crypto.getRandomBytes(32);
+    const masterKey = device.crypto.getRandomBytes(KEY_BYTES);
     const vault = await buildVault(device.crypto, {
       masterKey,
-      password: NEW_PASSWORD,
+      password: NEW_ENCRYPTION_PASSWORD,
       version: 2,
     });
 
     await receiveVault(vault);
 
-    expect(await checkPassword(device, NEW_PASSWORD)).toBe(false);
+    expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(false);
     expect(await checkPassword(device, ENCRYPTION_PASSWORD)).toBe(true);
   });
 
-  test('an old vault with a higher version does not bring its password back', async () => {
+  test('an old vault with a higher version does not restore its password', async () => {
     const oldVault = await device.api.getVault();
-    await changeEncryptionPassword(device, CHANGE);
+    await changeEncryptionPassword(device, PASSWORD_CHANGE);
 
     await receiveVault({ ...oldVault, version: 3 });
 
     expect(await checkPassword(device, ENCRYPTION_PASSWORD)).toBe(false);
-    expect(await checkPassword(device, NEW_PASSWORD)).toBe(true);
+    expect(await checkPassword(device, NEW_ENCRYPTION_PASSWORD)).toBe(true);
   });
 
   test('other kdfParams are ignored', async () => {
@@ -106,13 +105,13 @@ describe('with a vault that the account did not write', () => {
   });
 });
 
-test('a server restored to two password changes earlier gets the latest vault back', async () => {
+test('a server restored to two password changes earlier receives the latest vault', async () => {
   const device = await createUnlockedDevice();
   await syncRows(device);
   await backUpServerAccount(getAccount(device).id);
-  await changeEncryptionPassword(device, CHANGE);
+  await changeEncryptionPassword(device, PASSWORD_CHANGE);
   await changeEncryptionPassword(device, {
-    currentPassword: NEW_PASSWORD,
+    currentPassword: NEW_ENCRYPTION_PASSWORD,
     newPassword: 'the third password',
   });
   const latestVault = await device.api.getVault();
@@ -123,9 +122,8 @@ test('a server restored to two password changes earlier gets the latest vault ba
   expect(await device.api.getVault()).toEqual(latestVault);
 });
 
-test('a server restored to before the vault setup gets the vault back', async () => {
-  const device = await createTestDevice();
-  await signUp(device, { email: generateEmail(), password: ACCOUNT_PASSWORD });
+test('a server restored to before the vault setup receives the vault', async () => {
+  const device = await createSignedUpDevice();
   await backUpServerAccount(getAccount(device).id);
   await createVault(device, ENCRYPTION_PASSWORD);
   await syncRows(device);
