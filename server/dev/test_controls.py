@@ -52,7 +52,7 @@ def create_control_router(mailer: RecordingMailer) -> APIRouter:
             return read_account_rows(session, account_id)
 
     @router.post("/accounts/{account_id}/purge")
-    def purge_later(account_id: UUID, days: int, services: ServicesDep, now: NowDep) -> None:
+    def purge_after_days(account_id: UUID, days: int, services: ServicesDep, now: NowDep) -> None:
         purge_time = now + timedelta(days=days)
         purge_account(services.database, services.image_storage, account_id, purge_time)
 

@@ -1,6 +1,6 @@
-"""Serves the real API on a temporary database, for the app's tests and benchmarks.
+"""Serves the real API on a temporary database, for the app's tests.
 
-Prints `{"apiUrl", "databaseUrl", "imageDirectory"}` as one line once it accepts connections.
+Prints `{"apiUrl", "imageDirectory"}` as one line once it accepts connections.
 """
 
 import json
@@ -33,7 +33,6 @@ def serve_api(config: DevConfig) -> None:
     with socket.create_server(("127.0.0.1", 0)) as listener:
         description = {
             "apiUrl": f"http://127.0.0.1:{listener.getsockname()[1]}",
-            "databaseUrl": config.database_url,
             "imageDirectory": str(config.image_directory),
         }
         print(json.dumps(description), flush=True)

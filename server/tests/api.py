@@ -32,6 +32,10 @@ def sign_in(client, credentials):
     return client.post("/auth/signin", json=credentials)
 
 
+def sign_out(client, account):
+    return client.post("/auth/signout", headers=account.headers)
+
+
 def refresh_session(client, account):
     return client.post("/auth/refresh", headers=account.headers)
 
@@ -48,6 +52,10 @@ def create_test_account(client, email):
 
 def create_second_session(client, account):
     return replace(account, token=sign_in(client, account.credentials).json()["token"])
+
+
+def get_vault(client, account):
+    return client.get("/vault", headers=account.headers)
 
 
 def create_vault(client, account, vault):

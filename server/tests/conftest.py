@@ -87,6 +87,11 @@ def model_stub():
 
 
 @pytest.fixture
+def quota_of_one(monkeypatch):
+    monkeypatch.setattr("app.throttling.limits.GENERATIONS_PER_DAY", 1)
+
+
+@pytest.fixture
 def create_client(clock, mailer):
     """Return a function that starts another app instance, with overrides for Config."""
     with ExitStack() as stack:

@@ -34,11 +34,6 @@ def client(create_client, model_stub):
     return create_client(ai_base_url=model_stub.base_url, ai_model="test-model", ai_api_key="key")
 
 
-@pytest.fixture
-def quota_of_one(monkeypatch):
-    monkeypatch.setattr("app.throttling.limits.GENERATIONS_PER_DAY", 1)
-
-
 def test_request_uses_the_configured_endpoint_model_and_key(client, account, model_stub):
     generate_cards(client, account)
 

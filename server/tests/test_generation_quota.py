@@ -13,8 +13,7 @@ def client(create_client, model_stub):
 
 
 @pytest.fixture
-def exhausted_account(client, account, monkeypatch):
-    monkeypatch.setattr("app.throttling.limits.GENERATIONS_PER_DAY", 1)
+def exhausted_account(client, account, quota_of_one):
     generate_cards(client, account).raise_for_status()
     return account
 
@@ -45,8 +44,8 @@ def test_quota_is_per_account(client, exhausted_account, other_account):
     assert generate_cards(client, other_account).status_code == 200
 
 
-def test_unexpected_exception_is_not_counted(client, account, create_client, monkeypatch):
-    monkeypatch.setattr("app.throttling.limits.GENERATIONS_PER_DAY", 1)
+@pytest.mark.usefixtures("quota_of_one")
+def test_unexpected_exception_is_not_counted(client, account, create_client):
     failing_generator = AsyncMock(generate_cards=AsyncMock(side_effect=RuntimeError))
 
     with pytest.raises(RuntimeError):

@@ -3,7 +3,7 @@ import re
 import pytest
 
 from app.accounts.passwords import verify_password
-from tests.api import create_vault, refresh_session, request_reset, sign_in
+from tests.api import create_vault, get_vault, refresh_session, request_reset, sign_in
 from tests.builders import build_credentials, build_vault, generate_base64
 from tests.support import dump_database, send_concurrently
 
@@ -47,7 +47,7 @@ def test_reset_returns_a_session_with_the_unchanged_vault(client, account, code)
 
     account.token = confirm_reset(client, account, code).json()["token"]
 
-    assert client.get("/vault", headers=account.headers).json() == vault
+    assert get_vault(client, account).json() == vault
 
 
 def test_unknown_email_gets_the_same_response_and_no_mail(client, account, mailer):

@@ -4,7 +4,7 @@ from uuid import UUID
 import jwt
 import pytest
 
-from tests.api import create_second_session, refresh_session
+from tests.api import create_second_session, refresh_session, sign_out
 
 IMAGE_PATH = f"/images/{UUID(int=1)}"
 
@@ -67,7 +67,7 @@ def test_refresh_keeps_the_previous_token_valid(client, account, clock):
 
 
 def test_signout_revokes_the_token(client, account):
-    client.post("/auth/signout", headers=account.headers)
+    sign_out(client, account)
 
     assert refresh_session(client, account).status_code == 401
 
@@ -75,6 +75,6 @@ def test_signout_revokes_the_token(client, account):
 def test_signout_keeps_the_other_sessions(client, account):
     second_session = create_second_session(client, account)
 
-    client.post("/auth/signout", headers=account.headers)
+    sign_out(client, account)
 
     assert refresh_session(client, second_session).status_code == 200

@@ -4,7 +4,7 @@ import pytest
 from fastapi import WebSocketDisconnect, status
 
 from app.accounts.service import lock_account
-from tests.api import create_second_session, push_changes
+from tests.api import create_second_session, push_changes, sign_out
 from tests.builders import build_deck
 from tests.support import list_backend_pids, terminate_backends, wait_until
 
@@ -92,7 +92,7 @@ def test_signout_of_another_session_keeps_the_connection(client, account):
     second_session = create_second_session(client, account)
 
     with open_live_connection(client, account) as websocket:
-        client.post("/auth/signout", headers=second_session.headers)
+        sign_out(client, second_session)
         cursor = push_changes(client, account, decks=[build_deck()])
 
         assert websocket.receive_json() == {"cursor": cursor}

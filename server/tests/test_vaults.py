@@ -1,12 +1,8 @@
 import pytest
 
-from tests.api import create_vault, pull_changes, replace_vault
+from tests.api import create_vault, get_vault, pull_changes, replace_vault
 from tests.builders import build_vault
 from tests.support import list_error_locations, send_concurrently
-
-
-def get_vault(client, account):
-    return client.get("/vault", headers=account.headers)
 
 
 @pytest.fixture
