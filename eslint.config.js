@@ -29,6 +29,13 @@ const MISSING_PROPERTIES = [
   })),
 ];
 
+// A string outside Text is an error on a phone, but not in a browser or in Jest.
+const NON_TEXT_PARENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])';
+const STRAY_STRING_SELECTORS = [
+  `${NON_TEXT_PARENT} > JSXText[value=/\\S|^ +$/]`,
+  `${NON_TEXT_PARENT} > JSXExpressionContainer > Literal`,
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'server/', 'src/api/schema.d.ts', 'test-results/'] },
   expoConfig,
@@ -52,6 +59,13 @@ module.exports = defineConfig([
     ignores: ['**/__tests__/**'],
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'no-restricted-syntax': [
+        'error',
+        ...STRAY_STRING_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Put strings inside Text.',
+        })),
+      ],
       'no-restricted-globals': [
         'error',
         ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
