@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDeckCards } from '../../hooks/useCards';
@@ -8,6 +7,8 @@ import { formatCount } from '../../lib/text';
 import { spacing } from '../../theme';
 import { Button, Column, EmptyState, QueryView, SearchField, Text } from '../ui';
 import { CardRow } from './CardRow';
+
+const RENDERED_SCREEN_COUNT = 7;
 
 function Separator() {
   return <View style={styles.separator} />;
@@ -48,7 +49,7 @@ export function CardList({ deckId, header }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={cards}
       keyExtractor={(card) => card.id}
       renderItem={({ item }) => <CardRow card={item} />}
@@ -56,7 +57,7 @@ export function CardList({ deckId, header }) {
       ListEmptyComponent={emptyState}
       ItemSeparatorComponent={Separator}
       onEndReached={loadNextPage}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={RENDERED_SCREEN_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
