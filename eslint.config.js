@@ -37,7 +37,7 @@ const STRAY_STRING_SELECTORS = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist/', '**/.expo/', 'server/', 'src/api/schema.d.ts', 'test-results/'] },
+  { ignores: ['**/dist/', '**/.expo/', '.ci/', 'server/', 'src/api/schema.d.ts', 'test-results/'] },
   expoConfig,
   {
     rules: {
