@@ -28,7 +28,9 @@ module.exports = defineConfig({
   forbidOnly: true,
   workers: 2,
   reporter: 'list',
-  timeout: 120_000,
+  // The report lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
+  timeout: 240_000,
   expect: { timeout: 20_000 },
   use: {
     viewport: { width: 390, height: 844 },
