@@ -21,7 +21,7 @@ function buildPhoneProject(platform) {
     roots: ['<rootDir>/src'],
     testMatch: ['<rootDir>/src/{__tests__,components,hooks,platform}/**/*.test.js'],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|@shopify|`),
     ),
     setupFiles: ['react-native-gesture-handler/jestSetup', './test-support/jest/setupPhone.js'],
     setupFilesAfterEnv: [SETUP_DEVICES],

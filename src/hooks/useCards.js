@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 
 import {
   useLocalQuery,
@@ -53,17 +53,18 @@ function useCardSearch(deckId, searchQuery) {
 
 /** Returns the query for a deck's rows: pages of all cards, or the matches of `searchQuery`. */
 export function useDeckCards(deckId, searchQuery) {
-  const deferredQuery = useDeferredValue(searchQuery.trim());
+  // Not deferred: FlashList changes its layouts during render, and throws if that is interrupted.
+  const trimmedQuery = searchQuery.trim();
   const pages = useCardPages(deckId);
-  const matches = useCardSearch(deckId, deferredQuery);
+  const matches = useCardSearch(deckId, trimmedQuery);
 
   function loadNextPage() {
-    if (!deferredQuery && pages.hasNextPage) pages.fetchNextPage({ cancelRefetch: false });
+    if (!trimmedQuery && pages.hasNextPage) pages.fetchNextPage({ cancelRefetch: false });
   }
 
   return {
-    cardsQuery: deferredQuery ? matches : pages,
-    isSearching: deferredQuery !== '',
+    cardsQuery: trimmedQuery ? matches : pages,
+    isSearching: trimmedQuery !== '',
     loadNextPage,
   };
 }

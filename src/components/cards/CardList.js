@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useDeckCards } from '../../hooks/useCards';
@@ -7,8 +8,6 @@ import { formatCount } from '../../lib/text';
 import { spacing } from '../../theme';
 import { Button, Column, EmptyState, QueryView, SearchField, Text } from '../ui';
 import { CardRow } from './CardRow';
-
-const RENDERED_SCREEN_COUNT = 7;
 
 function Separator() {
   return <View style={styles.separator} />;
@@ -49,7 +48,7 @@ export function CardList({ deckId, header }) {
   );
 
   return (
-    <FlatList
+    <FlashList
       data={cards}
       keyExtractor={(card) => card.id}
       renderItem={({ item }) => <CardRow card={item} />}
@@ -57,7 +56,7 @@ export function CardList({ deckId, header }) {
       ListEmptyComponent={emptyState}
       ItemSeparatorComponent={Separator}
       onEndReached={loadNextPage}
-      windowSize={RENDERED_SCREEN_COUNT}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
